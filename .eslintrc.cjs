@@ -1,0 +1,85 @@
+const APP_LAYERS = [
+    ['navigation'],
+    ['screens'],
+    ['components', 'hooks'],
+    ['stores'],
+    ['services'],
+    ['platform'],
+    ['config', 'theme', 'utils'],
+];
+
+const zone = (target, from) => ({ target, from, message: 'Imports run one way.' });
+const inApp = (folders) => folders.map((folder) => `./app/src/${folder}`);
+
+const zones = [
+    ...APP_LAYERS.slice(1).map((layer, above) =>
+        zone(inApp(layer), inApp(APP_LAYERS.slice(0, above + 1).flat())),
+    ),
+    // Stores and services are handed their adapters, so that they also run in plain Node.
+    zone(inApp(['stores', 'services']), inApp(['platform', 'theme'])),
+    zone('./app/src', './server'),
+    zone('./server/src', './app'),
+    zone('./domain', ['./app', './server']),
+    zone('./server/src/infra', ['./server/src/features', './server/src/commands']),
+    zone('./server/src/features', './server/src/commands'),
+    zone(
+        './server/src/features/**/!(routes|events).js',
+        './server/src/features/*/@(routes|events).js',
+    ),
+];
+
+const readonly = (names) => Object.fromEntries(names.split(' ').map((name) => [name, 'readonly']));
+const HERMES_GLOBALS = readonly(
+    'console setTimeout clearTimeout setInterval clearInterval requestAnimationFrame cancelAnimationFrame queueMicrotask AbortController Intl',
+);
+
+module.exports = {
+    root: true,
+    ignorePatterns: ['app/dist', 'app/android', 'app/ios', 'data', 'demo-data', 'test-results'],
+    env: { es2022: true },
+    parserOptions: { ecmaVersion: 'latest', sourceType: 'module', ecmaFeatures: { jsx: true } },
+    plugins: ['import'],
+    extends: ['eslint:recommended'],
+    settings: { react: { version: '19.2' }, 'import/ignore': ['node_modules'] },
+    rules: {
+        eqeqeq: ['error', 'always', { null: 'ignore' }],
+        'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+        'no-var': 'error',
+        'prefer-const': 'error',
+        'import/named': 'error',
+        'import/no-cycle': ['error', { ignoreExternal: true }],
+        'import/no-duplicates': 'error',
+        'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+    },
+    overrides: [
+        { files: ['**'], excludedFiles: ['app/src/**', 'domain/**'], env: { node: true } },
+        { files: ['*.test.js'], env: { node: true } },
+        { files: ['app/src/**', 'domain/**'], globals: HERMES_GLOBALS },
+        { files: ['*.web.js', 'app/web/**', 'e2e/**', 'bench/**'], env: { browser: true } },
+        { files: ['app/test/native/**'], env: { jest: true } },
+        {
+            files: ['app/**'],
+            plugins: ['react-native'],
+            extends: [
+                'plugin:react/recommended',
+                'plugin:react/jsx-runtime',
+                'plugin:react-hooks/recommended',
+            ],
+            rules: {
+                'react/prop-types': 'off',
+                'react/no-unescaped-entities': 'off',
+                'react-native/no-color-literals': 'error',
+                'react-native/no-unused-styles': 'error',
+            },
+        },
+        {
+            files: ['app/src/stores/**', 'app/src/services/**', 'domain/**'],
+            rules: {
+                'no-restricted-imports': [
+                    'error',
+                    { patterns: ['react', 'react-native*', '!react-native-uuid', '@react-*'] },
+                ],
+            },
+        },
+    ],
+};

@@ -1,0 +1,17 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** Anything that can be tapped. It dims while pressed; give it a `label` unless it holds text. */
+export const Touch = ({ label, role = 'button', style, disabled, ...props }) => (
+    <Pressable
+        role={role}
+        aria-label={label}
+        disabled={disabled}
+        style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+        {...props}
+    />
+);
+
+const styles = StyleSheet.create({
+    pressed: { opacity: 0.6 },
+    disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,140 @@
+import { createStore } from 'zustand/vanilla';
+import { ACCOUNT_DISABLED, accountDisabled, invalid } from '../../../domain/errors.js';
+import { createTransport } from '../services/http.service.js';
+import { createSignIns } from '../services/signIns.service.js';
+import { createWorkspace } from './workspace.js';
+
+const FAREWELL_RETRY_MS = 10_000;
+const NOTICES = {
+    expired: 'Your sign-in has ended. Sign in again to send what is waiting.',
+    disabled: accountDisabled().message,
+};
+
+// Names this account's storage. A user's id is unique across companies, but not across copies of a server.
+const scopeOf = (serverUrl, user) => `${serverUrl.replace(/\W+/g, '_')}_${user.id}`;
+
+/**
+ * A whole client, built from a set of platform adapters. State: `{ready, serverUrl, workspace,
+ * issued, notice}`. `workspace` is null while signed out, and `issued` holds a sign-in that waits
+ * for its issued password to be replaced.
+ */
+export function createClient(platform) {
+    const { device } = platform;
+    const signIns = createSignIns(platform);
+    const store = createStore(() => ({
+        ready: false,
+        serverUrl: device.defaultServerUrl,
+        workspace: null,
+        issued: null,
+        notice: null,
+    }));
+    const post = (url, data, headers) =>
+        createTransport(store.getState().serverUrl)({ method: 'POST', url, data, headers });
+    const sendFarewells = () => signIns.sendFarewells().catch((error) => console.warn(error));
+    let closing = Promise.resolve();
+    let farewellTimer;
+
+    async function open(account, initialTokens) {
+        const onEnded = (reason) => store.getState().workspace === workspace && close(reason);
+        const workspace = createWorkspace({ platform, account, signIns, initialTokens, onEnded });
+        await workspace.lifecycle.run('load');
+        store.setState({ workspace, issued: null, notice: null });
+        await workspace.lifecycle.run('start');
+    }
+
+    function close(reason) {
+        const { workspace } = store.getState();
+        store.setState({ workspace: null, notice: NOTICES[reason] ?? null });
+        closing = (async () => {
+            await workspace.lifecycle.run('stop');
+            const tokens = await signIns.readTokens(workspace.account);
+            if (tokens && reason === 'requested')
+                await signIns.addFarewell(workspace.account, tokens);
+            if (tokens) await signIns.forgetTokens();
+            // What is unsent outlives an expired sign-in, whichever browser tab noticed it first.
+            const isLastAccount = (await signIns.readAccount())?.scope === workspace.account.scope;
+            if (reason === 'expired' || (reason === 'signedOut' && isLastAccount)) return;
+            await workspace.lifecycle.run('erase');
+            if (isLastAccount) await signIns.forgetAccount();
+        })();
+        return closing;
+    }
+
+    async function enter({ user, companyCode, ...tokens }) {
+        const { serverUrl } = store.getState();
+        const account = { serverUrl, companyCode, user, scope: scopeOf(serverUrl, user) };
+        await closing;
+        await signIns.saveTokens(account, tokens);
+        await signIns.saveAccount(account);
+        await open(account, tokens);
+        sendFarewells();
+    }
+
+    // The data that an expired sign-in left behind goes too, once its account is known to be disabled.
+    async function eraseIfLast({ companyCode, username }) {
+        const account = await signIns.readAccount();
+        const isSame =
+            account?.serverUrl === store.getState().serverUrl &&
+            account.companyCode === companyCode &&
+            account.user.username === username;
+        if (!isSame) return;
+        const idle = createWorkspace({ platform, account, signIns, initialTokens: {} });
+        await idle.lifecycle.run('erase');
+        await signIns.forgetAccount();
+    }
+
+    return {
+        ...store,
+        async start() {
+            const serverUrl = (await signIns.readServerUrl()) ?? device.defaultServerUrl;
+            store.setState({ serverUrl });
+            const account = await signIns.readAccount();
+            const tokens = account && (await signIns.readTokens(account));
+            if (tokens) await open(account, tokens);
+            store.setState({ ready: true });
+            sendFarewells();
+            farewellTimer = setInterval(sendFarewells, FAREWELL_RETRY_MS);
+        },
+        /** As when the app is closed: everything stays on the device. */
+        async stop() {
+            clearInterval(farewellTimer);
+            await closing;
+            await store.getState().workspace?.lifecycle.run('stop');
+        },
+
+        /** Takes what the `credentials` schema gives. */
+        async signIn(credentials) {
+            store.setState({ notice: null });
+            const body = { ...credentials, deviceName: device.name };
+            const reply = await post('/auth/login', body).catch(async (error) => {
+                if (error.code === ACCOUNT_DISABLED) await eraseIfLast(credentials);
+                throw error;
+            });
+            const signIn = { ...reply, companyCode: credentials.companyCode };
+            if (!reply.user.mustChangePassword) return enter(signIn);
+            store.setState({ issued: { signIn, password: credentials.password } });
+        },
+        async replaceIssuedPassword(newPassword) {
+            const { signIn, password } = store.getState().issued;
+            const tokens = await post('/auth/refresh', { refreshToken: signIn.refreshToken });
+            const headers = { authorization: `Bearer ${tokens.accessToken}` };
+            await post('/auth/password', { currentPassword: password, newPassword }, headers);
+            await enter({ ...signIn, ...tokens });
+        },
+        cancelSignIn: () => store.setState({ issued: null }),
+        async signOut() {
+            await close('requested');
+            sendFarewells();
+        },
+
+        async changeServer(serverUrl) {
+            if (device.handOverTo(serverUrl)) return;
+            const health = { method: 'GET', url: '/health' };
+            await createTransport(serverUrl)(health).catch(() => {
+                throw invalid('No workspace server answers at this address', 'serverUrl');
+            });
+            await signIns.saveServerUrl(serverUrl);
+            store.setState({ serverUrl });
+        },
+    };
+}

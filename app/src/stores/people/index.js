@@ -1,0 +1,16 @@
+import { createRecordStore } from '../records.js';
+
+export function addPeople(workspace) {
+    const { account, http, sync, userId } = workspace;
+    const store = createRecordStore(workspace, 'user');
+    // Screens can name the signed-in person before the first sync.
+    store.setState({ byId: { [userId]: account.user } });
+
+    workspace.people = {
+        ...store,
+        issueAccount: (details) => sync.after(http.post('/users', details)),
+        changeAccount: (id, changes) => sync.after(http.patch(`/users/${id}`, changes)),
+        resetPassword: (id, password) => http.post(`/users/${id}/password`, { password }),
+        changePassword: (passwords) => http.post('/auth/password', passwords),
+    };
+}

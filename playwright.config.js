@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/support/programs.js';
+
+export default defineConfig({
+    testDir: 'e2e',
+    testMatch: '**/*.spec.js',
+    workers: 2,
+    timeout: 120_000,
+    expect: { timeout: 15_000 },
+    forbidOnly: true,
+    reporter: 'list',
+    use: {
+        actionTimeout: 20_000,
+        launchOptions: {
+            executablePath: findChromium(),
+            args: [
+                '--use-fake-device-for-media-stream',
+                '--allow-loopback-in-peer-connection',
+                '--autoplay-policy=no-user-gesture-required',
+            ],
+        },
+    },
+});

@@ -1,0 +1,3 @@
+import { buildBrowserApp } from './support/prepare.js';
+
+buildBrowserApp();

@@ -1,0 +1,32 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+export const ROOT = path.resolve(import.meta.dirname, '../..');
+
+export const step = (text) => console.log(`\n▸ ${text}`);
+
+/** Runs a program with its output shown, and ends this script if it fails. */
+export function run(program, args, { env, cwd = ROOT } = {}) {
+    const { status, error } = spawnSync(program, args, {
+        cwd,
+        env: { ...process.env, ...env },
+        stdio: 'inherit',
+        // On Windows, npm and npx are batch files.
+        shell: process.platform === 'win32' && program.startsWith('np'),
+    });
+    if (status === 0) return;
+    console.error(`\nFailed: ${program} ${args.join(' ').slice(0, 200)} ${error?.message ?? ''}`);
+    process.exit(status ?? 1);
+}
+
+/** The path of the first of these programs that is on PATH. */
+export function findProgram(...names) {
+    const folders = process.env.PATH.split(path.delimiter);
+    return names
+        .flatMap((name) => folders.map((folder) => path.join(folder, name)))
+        .find(existsSync);
+}
+
+export const findChromium = () =>
+    process.env.CHROMIUM_PATH ?? findProgram('chromium', 'chromium-browser', 'google-chrome');

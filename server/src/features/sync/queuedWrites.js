@@ -1,0 +1,35 @@
+import { madeAtOf } from '../../../../domain/queuedTime.js';
+import { inTransaction } from '../../infra/database/transaction.js';
+import { now } from '../../infra/ids.js';
+
+const KEEP_KEYS_MS = 180 * 24 * 3_600_000;
+
+/**
+ * Performs a queued write once, however often it is sent. `write(tx, madeAt)` returns the id of its
+ * record, and so does this, also for a repeat: answer by reading that record as it now stands.
+ * A refusal undoes the key with everything else, so that Retry can succeed.
+ */
+export function writeOnce(db, actor, body, write) {
+    return inTransaction(db, async (tx) => {
+        if (!body.idempotencyKey) return write(tx, madeAtOf(body));
+
+        const identity = { userId: actor.id, key: body.idempotencyKey };
+        const isThisWrite = (eb) => eb.and(identity);
+        const isFirst = await tx
+            .insertInto('queuedWrites')
+            .values({ ...identity, createdAt: now() })
+            .onConflict((conflict) => conflict.doNothing())
+            .returning('key')
+            .executeTakeFirst();
+        if (!isFirst) {
+            const earlier = tx.selectFrom('queuedWrites').select('recordId').where(isThisWrite);
+            return (await earlier.executeTakeFirstOrThrow()).recordId;
+        }
+        const recordId = await write(tx, madeAtOf(body));
+        await tx.updateTable('queuedWrites').set({ recordId }).where(isThisWrite).execute();
+        return recordId;
+    });
+}
+
+export const forgetOldKeys = (db) =>
+    db.deleteFrom('queuedWrites').where('createdAt', '<', now(-KEEP_KEYS_MS)).execute();

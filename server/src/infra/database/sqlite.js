@@ -1,0 +1,54 @@
+import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+const DECODERS = { boolean: Boolean, json: JSON.parse };
+
+const encode = (values) => values.map((value) => (typeof value === 'boolean' ? +value : value));
+
+/** A statement that takes and gives booleans and JSON as PostgreSQL's driver does. */
+function portableStatement(statement) {
+    if (!statement.reader) return { reader: false, run: (values) => statement.run(encode(values)) };
+
+    const decoders = statement
+        .columns()
+        .map(({ name, type }) => [name, DECODERS[type?.toLowerCase()]])
+        .filter(([, decode]) => decode);
+    function all(values) {
+        const rows = statement.all(encode(values));
+        for (const [name, decode] of decoders) {
+            for (const row of rows) if (row[name] !== null) row[name] = decode(row[name]);
+        }
+        return rows;
+    }
+    return { reader: true, all };
+}
+
+class WriteLockingDriver extends SqliteDriver {
+    // A deferred transaction fails at once, with no wait, if a command has written since it read.
+    async beginTransaction(connection) {
+        await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+    }
+
+    // SQLite rolls back by itself on a full disk, and a second rollback would hide that cause.
+    async rollbackTransaction(connection) {
+        await super.rollbackTransaction(connection).catch(() => {});
+    }
+}
+
+export function sqliteDialect(file) {
+    const sqlite = new Database(file, { timeout: 15_000 });
+    sqlite.pragma('journal_mode = WAL');
+    sqlite.pragma('synchronous = FULL');
+    sqlite.pragma('foreign_keys = ON');
+    sqlite.pragma('cache_size = -65536');
+
+    const statements = new LRUCache({
+        max: 1000,
+        memoMethod: (query) => portableStatement(sqlite.prepare(query)),
+    });
+    const database = { prepare: (query) => statements.memo(query), close: () => sqlite.close() };
+    const dialect = new SqliteDialect({ database });
+    dialect.createDriver = () => new WriteLockingDriver({ database });
+    return dialect;
+}

@@ -1,0 +1,52 @@
+import { parseInput } from '../../../domain/errors.js';
+import { companyRoom, sessionRoom, userRoom } from './realtime.js';
+import { toRefusal } from './refusals.js';
+
+/**
+ * Accepts signed-in sockets, and returns `onEvent(name, schema, handler)`. A handler is given
+ * `(actor, input, socket)`; its result or its refusal is the acknowledgement.
+ */
+export function serveSockets(httpServer, { realtime: { io }, hooks, rateLimit, log }, identify) {
+    const handlers = new Map();
+
+    async function answer(socket, name, input) {
+        try {
+            const { schema, handler } = handlers.get(name);
+            rateLimit(socket.data.actor.id);
+            return (await handler(socket.data.actor, parseInput(schema, input), socket)) ?? {};
+        } catch (error) {
+            const refusal = toRefusal(error, log);
+            return { error: { ...refusal.toJSON(), status: refusal.status } };
+        }
+    }
+
+    const announce = (event, socket) =>
+        hooks.run(event, socket).catch((err) => log.error({ err }, `${event} failed`));
+
+    io.attach(httpServer);
+    io.use(async (socket, next) => {
+        try {
+            socket.data.actor = await identify(socket.handshake.auth.token);
+            rateLimit(socket.data.actor.id);
+            next();
+        } catch (error) {
+            const refusal = toRefusal(error, log);
+            const data = { ...refusal.toJSON(), status: refusal.status };
+            next(Object.assign(new Error(refusal.message), { data }));
+        }
+    });
+    io.on('connection', (socket) => {
+        const { id, companyId, sessionId } = socket.data.actor;
+        socket.join([userRoom(id), companyRoom(companyId), sessionRoom(sessionId)]);
+        socket.onAny(async (name, ...args) => {
+            if (!handlers.has(name)) return;
+            const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
+            const reply = await answer(socket, name, args[0] ?? {});
+            acknowledge?.(reply);
+        });
+        socket.on('disconnect', () => announce('socket:disconnected', socket));
+        announce('socket:connected', socket);
+    });
+
+    return (name, schema, handler) => void handlers.set(name, { schema, handler });
+}
