@@ -1,1 +1,5 @@
-export function addSigning() {}
+import { createRecordStore } from '../records.js';
+
+export function addSigning(workspace) {
+    workspace.signing = createRecordStore(workspace, 'signatureFlow');
+}
