@@ -29,6 +29,7 @@ export const conflict = (message, code = 'CONFLICT', fields = undefined) =>
     new Refusal(409, code, message, fields);
 export const tooLarge = (message) => new Refusal(413, 'TOO_LARGE', message);
 export const tooFast = (message) => new Refusal(429, 'TOO_FAST', message);
+export const unavailable = (message) => new Refusal(503, 'UNAVAILABLE', message);
 export const offline = () => new Refusal(0, OFFLINE, "You're offline");
 
 /** Whether the same request may succeed later with no change by the user. */

@@ -17,6 +17,7 @@ export async function openContext(environment) {
     await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
     const log = createLogger(settings);
     const db = await openDatabase(settings, log);
+    const realtime = await createRealtime(settings, log);
     const hooks = createHooks();
     const context = {
         settings,
@@ -24,12 +25,12 @@ export async function openContext(environment) {
         db,
         hooks,
         jobs: createJobs({ db, log }),
-        realtime: createRealtime(),
+        realtime,
         rateLimit: createRateLimit(settings),
         async close() {
-            await context.realtime.close();
             await context.jobs.stop();
             await hooks.run('server:stopping');
+            await realtime.close();
             await db.destroy();
         },
     };

@@ -13,6 +13,7 @@ const PUBLIC_ROUTES = [
     'GET /app/*',
     'GET /health',
     'GET /openapi.json',
+    'GET /ready',
     'POST /auth/login',
     'POST /auth/logout',
     'POST /auth/refresh',

@@ -14,7 +14,17 @@ const schema = z.object({
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     RATE_LIMIT_PER_MINUTE: whole.min(1).default(3000),
 
+    MAX_CONNECTIONS: whole.min(1).default(30_000),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: port.optional(),
+
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+    REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
+    S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+    S3_BUCKET: z.string().optional(),
+    S3_ACCESS_KEY: z.string().optional(),
+    S3_SECRET_KEY: z.string().optional(),
+    S3_REGION: z.string().default('us-east-1'),
 
     COMPANY_QUOTA_MB: whole.min(1).optional(),
     MIN_FREE_DISK_MB: whole.default(512),
@@ -30,10 +40,20 @@ const schema = z.object({
     RTC_PUBLIC_IP: z.union([z.ipv4(), z.ipv6()]).optional(),
 });
 
+const S3_SETTINGS = ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY', 'S3_SECRET_KEY'];
+
+function missingCompanions(settings) {
+    const given = S3_SETTINGS.find((name) => settings[name]);
+    const missing = given ? S3_SETTINGS.filter((name) => !settings[name]) : [];
+    return missing.map((name) => `${name}: needed with ${given}`);
+}
+
 export function readSettings(environment) {
     const given = Object.entries(environment).filter(([, value]) => value !== '');
     const { data, error } = schema.safeParse(Object.fromEntries(given));
-    if (!error) return data;
-    const faults = error.issues.map(({ path: [name], message }) => `${name}: ${message}`);
-    throw new Error(`bad setting ${faults.join('; ')}`);
+    const faults = error
+        ? error.issues.map(({ path: [name], message }) => `${name}: ${message}`)
+        : missingCompanions(data);
+    if (faults.length) throw new Error(`bad setting ${faults.join('; ')}`);
+    return data;
 }

@@ -1,12 +1,15 @@
-import { parseInput } from '../../../domain/errors.js';
+import { parseInput, tooFast, unavailable } from '../../../domain/errors.js';
 import { companyRoom, sessionRoom, userRoom } from './realtime.js';
 import { toRefusal } from './refusals.js';
+
+const MAX_SOCKETS_PER_PERSON = 30;
 
 /**
  * Accepts signed-in sockets, and returns `onEvent(name, schema, handler)`. A handler is given
  * `(actor, input, socket)`; its result or its refusal is the acknowledgement.
  */
-export function serveSockets(httpServer, { realtime: { io }, hooks, rateLimit, log }, identify) {
+export function serveSockets(httpServer, { realtime, hooks, rateLimit, log }, identify) {
+    const { io } = realtime;
     const handlers = new Map();
 
     async function answer(socket, name, input) {
@@ -26,8 +29,13 @@ export function serveSockets(httpServer, { realtime: { io }, hooks, rateLimit, l
     io.attach(httpServer);
     io.use(async (socket, next) => {
         try {
-            socket.data.actor = await identify(socket.handshake.auth.token);
-            rateLimit(socket.data.actor.id);
+            const actor = await identify(socket.handshake.auth.token);
+            rateLimit(actor.id);
+            if (!realtime.isReady()) throw unavailable('Live events are unavailable');
+            if (io.sockets.adapter.rooms.get(userRoom(actor.id))?.size >= MAX_SOCKETS_PER_PERSON) {
+                throw tooFast('Too many open connections for this account');
+            }
+            socket.data.actor = actor;
             next();
         } catch (error) {
             const refusal = toRefusal(error, log);

@@ -1,34 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import pg from 'pg';
 import { createCompany } from '../../src/features/people/createCompany.js';
 import { startServer } from '../../src/server.js';
+import { scratchInstallation } from './installation.js';
 import { PASSWORD, request, signIn } from './person.js';
-
-async function onPostgres(statement) {
-    const client = new pg.Client(process.env.TEST_DATABASE_URL);
-    await client.connect();
-    await client.query(statement).finally(() => client.end());
-}
-
-/** Settings for an empty installation: on PostgreSQL if TEST_DATABASE_URL is set, else SQLite. */
-export async function scratchInstallation() {
-    const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'workflow-'));
-    const settings = { DATA_DIR, PORT: 0, RTC_PORT: 0, LOG_LEVEL: 'error', MIN_FREE_DISK_MB: 0 };
-    settings.RATE_LIMIT_PER_MINUTE = 1e6;
-    const database = process.env.TEST_DATABASE_URL && `test_${randomUUID().slice(0, 8)}`;
-    if (database) {
-        await onPostgres(`create database ${database}`);
-        settings.DATABASE_URL = new URL(database, process.env.TEST_DATABASE_URL).href;
-    }
-    async function remove() {
-        await rm(DATA_DIR, { recursive: true, force: true, maxRetries: 3 });
-        if (database) await onPostgres(`drop database ${database} with (force)`);
-    }
-    return { settings, remove };
-}
 
 /** The real server in this process, on loopback and an empty installation. Call `stop` after. */
 export async function startTestServer(extraSettings) {
@@ -71,3 +45,5 @@ export async function startTestServer(extraSettings) {
     };
     return server;
 }
+
+export { scratchInstallation };

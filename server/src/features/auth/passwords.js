@@ -5,8 +5,12 @@ import { now } from '../../infra/ids.js';
 
 const MAX_ATTEMPTS = 10;
 const ATTEMPT_WINDOW_MS = 10 * 60_000;
+// Guesses at many accounts at once would otherwise queue up behind the slow hash without end.
+const MAX_CHECKS_WAITING = 300;
 // No look-alikes, since an issued password is read from paper or over the phone.
 const ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
+
+let checksWaiting = 0;
 
 export const hashPassword = (password) => hash(password.normalize('NFKC'));
 
@@ -42,9 +46,15 @@ async function countAttempt(db, account) {
 
 /** Throttled per account. One that does not exist takes as long, and is throttled alike. */
 export async function isRightPassword(db, { id, passwordHash }, password) {
-    await countAttempt(db, id);
-    if (!passwordHash) return hashPassword(password).then(() => false);
-    const isRight = await verify(passwordHash, password.normalize('NFKC'));
-    if (isRight) await forgetAttempts(db, id);
-    return isRight;
+    if (checksWaiting >= MAX_CHECKS_WAITING) throw tooFast('The server is busy. Try again.');
+    checksWaiting += 1;
+    try {
+        await countAttempt(db, id);
+        if (!passwordHash) return await hashPassword(password).then(() => false);
+        const isRight = await verify(passwordHash, password.normalize('NFKC'));
+        if (isRight) await forgetAttempts(db, id);
+        return isRight;
+    } finally {
+        checksWaiting -= 1;
+    }
 }

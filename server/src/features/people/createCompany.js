@@ -3,9 +3,7 @@ import { inTransaction } from '../../infra/database/transaction.js';
 import { newId, now } from '../../infra/ids.js';
 import { hashPassword } from '../auth/passwords.js';
 import { insertAccount } from './accounts.js';
-
-/** Who a command acts as: an admin's rights, and no person's name in the audit log. */
-export const operatorOf = (companyId) => ({ id: null, companyId, role: 'admin' });
+import { operatorOf } from './operator.js';
 
 export async function createCompany(context, { code, name, timezone, admin, password }) {
     const passwordHash = await hashPassword(password);

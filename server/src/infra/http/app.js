@@ -49,6 +49,7 @@ export async function createHttpApp(context, identify) {
         return503OnClosing: false,
     });
 
+    app.server.maxConnections = context.settings.MAX_CONNECTIONS;
     app.setValidatorCompiler(zodValidator);
     app.setErrorHandler(refuse);
     app.setNotFoundHandler(() => {
@@ -74,10 +75,5 @@ export async function createHttpApp(context, identify) {
     await app.register(helmet, { contentSecurityPolicy: CONTENT_POLICY });
     await serveOpenApi(app);
     app.register(serveBrowserApp);
-    app.get(
-        '/health',
-        { config: { public: true }, schema: { summary: 'Whether the server is up' } },
-        () => ({ status: 'ok' }),
-    );
     return app;
 }

@@ -1,0 +1,22 @@
+import path from 'node:path';
+import { runNodeTests } from './support/nodeTests.js';
+import { buildBrowserApp, installPackages } from './support/prepare.js';
+import { ROOT, run, step } from './support/programs.js';
+import { BROWSER_TEST_NEEDS, installSystemPackages } from './support/systemPackages.js';
+
+installSystemPackages(BROWSER_TEST_NEEDS);
+installPackages();
+
+step('Lint');
+run('npm', ['run', '--silent', 'lint']);
+
+buildBrowserApp();
+
+step("Rules, the server, and the app's stores against the server");
+runNodeTests(['domain', 'server/test', 'app/test/client']);
+
+step('Native adapters and screens');
+run('npx', ['jest'], { cwd: path.join(ROOT, 'app') });
+
+step('The whole product in Chromium');
+run('npx', ['playwright', 'test']);
