@@ -1,0 +1,88 @@
+import { forbidden, invalid, notFound } from '../../../../domain/errors.js';
+import { isAmong, locked } from '../../infra/database/dialect.js';
+
+/** The actor's conversations, each joined to their own member row. */
+export const selectMemberships = (db, actor) =>
+    db
+        .selectFrom('conversationMembers')
+        .innerJoin('conversations', 'conversations.id', 'conversationMembers.conversationId')
+        .where('conversationMembers.userId', '=', actor.id);
+
+/** The conversation's columns together with those of the actor's place in it. */
+export async function requireMembership(db, actor, conversationId) {
+    const membership = await selectMemberships(db, actor)
+        .selectAll()
+        .where('conversationMembers.conversationId', '=', conversationId)
+        .executeTakeFirst();
+    if (!membership) throw notFound('conversation');
+    return membership;
+}
+
+/** Whatever takes a stream number or changes the members holds this lock, taken in order of id. */
+export const lockConversations = (tx, ids) =>
+    locked(
+        tx,
+        tx
+            .selectFrom('conversations')
+            .selectAll()
+            .where(isAmong(tx, 'id', ids))
+            .orderBy('id'),
+    ).execute();
+
+export async function lockMembership(tx, actor, conversationId) {
+    await lockConversations(tx, [conversationId]);
+    return requireMembership(tx, actor, conversationId);
+}
+
+export function requireGroup({ isGroup }) {
+    if (!isGroup) throw invalid('This can be done only in a group');
+}
+
+export function requireGroupAdmin(membership) {
+    requireGroup(membership);
+    if (!membership.isAdmin) throw forbidden("Only the group's admins can do this");
+}
+
+/** The one rule for messages: current members see those after their history limit. */
+export const selectVisibleMessages = (db, actor) =>
+    db
+        .selectFrom('messages')
+        .innerJoin('conversationMembers', (join) =>
+            join
+                .onRef('conversationMembers.conversationId', '=', 'messages.conversationId')
+                .on('conversationMembers.userId', '=', actor.id),
+        )
+        .whereRef('messages.seq', '>', 'conversationMembers.visibleAfterSeq');
+
+/** `id` may also be the key that the actor sent it with, for a device that has seen no answer yet. */
+export async function requireMessage(db, actor, id) {
+    const matching = (columns) =>
+        selectVisibleMessages(db, actor)
+            .selectAll('messages')
+            .where((eb) => eb.and(columns))
+            .executeTakeFirst();
+    const row = (await matching({ id })) ?? (await matching({ senderId: actor.id, clientKey: id }));
+    if (!row) throw notFound('message');
+    return row;
+}
+
+/** The message as it stands once its conversation is locked, and the actor's membership. */
+export async function lockMessage(tx, actor, id) {
+    const { conversationId } = await requireMessage(tx, actor, id);
+    const membership = await lockMembership(tx, actor, conversationId);
+    return { membership, row: await requireMessage(tx, actor, id) };
+}
+
+export const selectMembers = (db, conversationIds) =>
+    db
+        .selectFrom('conversationMembers')
+        .innerJoin('users', 'users.id', 'conversationMembers.userId')
+        .where(isAmong(db, 'conversationId', conversationIds));
+
+export async function activeMemberIds(db, conversationId) {
+    const members = await selectMembers(db, [conversationId])
+        .select('userId')
+        .where('active', '=', true)
+        .execute();
+    return members.map(({ userId }) => userId);
+}
