@@ -13,8 +13,8 @@ step('Making a fresh sample company');
 const DATA_DIR = path.join(ROOT, 'demo-data');
 rmSync(DATA_DIR, { recursive: true, force: true });
 // Only these are passed on, so that the sample never lands in a real database or bucket.
-const { HOST, PORT, RTC_PORT } = process.env;
-const server = await serve({ DATA_DIR, HOST, PORT, RTC_PORT });
+const { HOST, PORT } = process.env;
+const server = await serve({ DATA_DIR, HOST, PORT, RTC_PORT: 0 });
 const { password } = await seedDemo(server);
 
 console.log(`\nOpen ${server.url}\n  Company code: ${DEMO_CODE}\n  Password:     ${password}\n`);

@@ -36,6 +36,7 @@ const schema = z.object({
 
     PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
 
+    RTC_HOST: z.string().optional(),
     RTC_PORT: port.default(8081),
     RTC_PUBLIC_IP: z.union([z.ipv4(), z.ipv6()]).optional(),
 });
