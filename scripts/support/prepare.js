@@ -27,7 +27,10 @@ export function installPackages() {
 }
 
 export function buildBrowserApp() {
-    const sources = ['package-lock.json', 'domain', 'app/src', 'app/web', 'app/vite.config.js'];
+    const buildScripts = readdirSync(path.join(ROOT, 'app'))
+        .filter((name) => name.endsWith('.js'))
+        .map((name) => `app/${name}`);
+    const sources = ['package-lock.json', 'domain', 'app/src', 'app/web', ...buildScripts];
     whenStale('app/dist/.built', sources, () => {
         step('Building the browser app');
         run('npx', ['vite', 'build', '--logLevel', 'warn'], { cwd: path.join(ROOT, 'app') });

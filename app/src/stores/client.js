@@ -47,6 +47,7 @@ export function createClient(platform) {
         store.setState({ workspace: null, notice: NOTICES[reason] ?? null });
         closing = (async () => {
             await workspace.lifecycle.run('stop');
+            await workspace.lifecycle.run('signOut');
             const tokens = await signIns.readTokens(workspace.account);
             if (tokens && reason === 'requested')
                 await signIns.addFarewell(workspace.account, tokens);

@@ -28,10 +28,11 @@ const FEATURES = [
 
 /**
  * 'load' reads the disk before any screen shows; 'start' and 'stop' begin and end all timers and
- * traffic; 'resume' is a return to the foreground or the network; 'erase' follows 'stop' at sign-out.
+ * traffic; 'resume' is a return to the foreground or the network. After 'stop', 'signOut' marks
+ * any end of the sign-in, and 'erase' one that takes the data with it.
  */
 function createLifecycle() {
-    const listeners = { load: [], start: [], resume: [], stop: [], erase: [] };
+    const listeners = { load: [], start: [], resume: [], stop: [], signOut: [], erase: [] };
     return {
         on: (phase, listener) => void listeners[phase].push(listener),
         run: (phase) => Promise.all(listeners[phase].map((listener) => listener())),
