@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -44,10 +45,17 @@ const reactNativeSource = {
     },
 };
 
+const pdfViewer = {
+    name: 'pdf-viewer',
+    writeBundle({ dir }) {
+        execFileSync(process.execPath, [here('buildPdfViewer.js'), dir], { stdio: 'inherit' });
+    },
+};
+
 export default defineConfig({
     root: here('web'),
     base: '/app/',
-    plugins: [browserTwins, reactNativeSource],
+    plugins: [browserTwins, reactNativeSource, pdfViewer],
     define: { __DEV__: 'false', global: 'globalThis', 'process.env': '{}' },
     resolve: {
         alias: [

@@ -1,1 +1,7 @@
-export const fileRoutes = [];
+import { CameraHost } from '../../components/files/camera.js';
+import { FileViewerScreen } from '../../screens/files/FileViewerScreen.js';
+
+export const fileRoutes = [
+    { name: 'FileViewer', path: 'files/:id', component: FileViewerScreen },
+    { overlay: CameraHost },
+];

@@ -1,0 +1,2 @@
+/** Nothing can be dropped on a phone's screen. */
+export const watchDrops = () => () => {};

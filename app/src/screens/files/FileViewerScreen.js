@@ -1,0 +1,87 @@
+import { useEffect, useState } from 'react';
+import { Spinner } from '../../components/common/Spinner.js';
+import { ImageView } from '../../components/files/ImageView.js';
+import { PdfView } from '../../components/files/PdfView.js';
+import { TextView } from '../../components/files/TextView.js';
+import { DownloadProgress, NoPreview } from '../../components/files/Unshown.js';
+import { MenuSheet } from '../../components/ui/MenuSheet.js';
+import { Page } from '../../components/ui/Page.js';
+import { FailurePlaceholder } from '../../components/ui/Placeholder.js';
+import { toast } from '../../components/ui/toast.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useFileRecord } from '../../hooks/useFileRecord.js';
+import { useWorkspace } from '../../hooks/useWorkspace.js';
+import { shownVariant } from '../../utils/fileKinds.js';
+import { byteSize, dotted } from '../../utils/wording.js';
+
+const VIEWS = { content: PdfView, preview: ImageView, text: TextView };
+
+function versionLine({ version, latestVersion }) {
+    if (latestVersion) return `Version ${version} of ${latestVersion}`;
+    return version > 1 && `Version ${version}`;
+}
+
+const OpenFile = ({ file, onDetails }) => {
+    const { downloads } = useWorkspace();
+    const [isMenuOpen, setMenuOpen] = useState(false);
+    const [download] = useAction(async () => {
+        if (await downloads.save(file)) toast.success('Saved to your device');
+    });
+    const FileView = VIEWS[shownVariant(file)] ?? NoPreview;
+
+    const { id, version, purpose } = file;
+    useEffect(() => {
+        downloads.noteActivity({ id, version, purpose }, 'opened');
+    }, [downloads, id, version, purpose]);
+
+    return (
+        <Page
+            title={file.name}
+            subtitle={dotted(versionLine(file), byteSize(file.sizeBytes))}
+            actions={[
+                { icon: 'download', label: 'Download', onPress: download },
+                { icon: 'dots-horizontal', label: 'More', onPress: () => setMenuOpen(true) },
+            ]}
+        >
+            {FileView !== PdfView && <DownloadProgress file={file} />}
+            <FileView key={version} file={file} />
+            {isMenuOpen && (
+                <MenuSheet
+                    title={file.name}
+                    onClose={() => setMenuOpen(false)}
+                    actions={[
+                        {
+                            title: 'Open in another app',
+                            icon: 'export-variant',
+                            onPress: () => downloads.share(file),
+                        },
+                        file.role && {
+                            title: 'Details and sharing',
+                            icon: 'information-outline',
+                            onPress: onDetails,
+                        },
+                    ]}
+                />
+            )}
+        </Page>
+    );
+};
+
+const Viewer = ({ id, version, onDetails }) => {
+    const { file, failure, retry } = useFileRecord(id, version);
+    if (file) return <OpenFile file={file} onDetails={onDetails} />;
+    return (
+        <Page title="File">
+            {failure ? <FailurePlaceholder failure={failure} onRetry={retry} /> : <Spinner />}
+        </Page>
+    );
+};
+
+export const FileViewerScreen = ({ navigation, route: { params } }) => (
+    <Viewer
+        key={params.version}
+        id={params.id}
+        version={Number(params.version) || undefined}
+        onDetails={() => navigation.navigate('DocumentInfo', { id: params.id })}
+    />
+);
