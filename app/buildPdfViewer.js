@@ -22,7 +22,13 @@ const bundle = (name, entry) =>
             emptyOutDir: false,
             target: ['chrome103', 'safari16'],
             reportCompressedSize: false,
-            lib: { entry, name, formats: ['iife'], fileName: () => `${name}.js`, cssFileName: name },
+            lib: {
+                entry,
+                name,
+                formats: ['iife'],
+                fileName: () => `${name}.js`,
+                cssFileName: name,
+            },
         },
     });
 

@@ -27,8 +27,9 @@ export function createTus(exchange) {
 
     /** How much the server has, or null if it no longer has this upload. */
     const offsetOf = (uploadId, signal) =>
-        exchange({ method: 'HEAD', route: `/uploads/${uploadId}`, headers: TUS, signal }, (reply) =>
-            GONE.includes(reply.status) ? null : offsetIn(reply),
+        exchange(
+            { method: 'HEAD', route: `/uploads/${uploadId}`, headers: TUS, signal },
+            (reply) => (GONE.includes(reply.status) ? null : offsetIn(reply)),
         );
 
     /** The new offset, or null if the server is not where we thought. */

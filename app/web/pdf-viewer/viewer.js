@@ -1,4 +1,8 @@
-import { AnnotationEditorType, AnnotationMode, TouchManager } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+    AnnotationEditorType,
+    AnnotationMode,
+    TouchManager,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import { openDocument, receiveBytes } from './document.js';
 import { obey, tell } from './host.js';
@@ -61,7 +65,8 @@ async function open({ length, initialPage }) {
         const pageCount = viewer.pagesCount;
         fitWidth();
         container.scrollTop = 0;
-        if (initialPage) viewer.currentPageNumber = initialPage === 'last' ? pageCount : initialPage;
+        if (initialPage)
+            viewer.currentPageNumber = initialPage === 'last' ? pageCount : initialPage;
         tell('loaded', { pageCount });
     });
     try {

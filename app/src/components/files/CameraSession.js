@@ -35,7 +35,10 @@ export const CameraSession = ({ title = 'Camera', multiple, scaleDown, onFinish,
     });
 
     async function close() {
-        const question = { title: `Discard ${counted(photos.length, 'photo')}?`, action: 'Discard' };
+        const question = {
+            title: `Discard ${counted(photos.length, 'photo')}?`,
+            action: 'Discard',
+        };
         if (!multiple || !latest || (await confirm({ ...question, danger: true }))) onFinish([]);
     }
     useEffect(() => takeBackButton(close));

@@ -42,7 +42,12 @@ export const ImageView = ({ file }) => {
     const uri = useLocalUri(copy?.path);
 
     if (failure?.code === 'NO_PREVIEW') {
-        return <NoPreview file={file} text="This picture is damaged, or of a kind that cannot be shown here." />;
+        return (
+            <NoPreview
+                file={file}
+                text="This picture is damaged, or of a kind that cannot be shown here."
+            />
+        );
     }
     if (!uri) return <NotHereYet file={file} failure={failure} retry={retry} />;
     return <Zoomable uri={uri} label={file.name} />;

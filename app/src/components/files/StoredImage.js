@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Image } from 'react-native';
 import { useStore } from 'zustand';
 import { useLocalCopy } from '../../hooks/useLocalCopy.js';
 import { useLocalUri } from '../../hooks/useLocalUri.js';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 
 /**
@@ -20,16 +21,11 @@ export const StoredImage = (props) => {
     const uri = useLocalUri(copy?.path ?? queuedPath);
     const [unreadable, setUnreadable] = useState(null);
 
-    const reportSize = useEffectEvent((width, height) => onSize?.({ width, height }));
+    const reportSize = useSteadyCallback((width, height) => onSize?.({ width, height }));
     const wantsSize = Boolean(onSize);
     useEffect(() => {
-        if (!uri || !wantsSize) return;
-        Image.getSize(
-            uri,
-            (width, height) => reportSize(width, height),
-            () => setUnreadable(uri),
-        );
-    }, [uri, wantsSize]);
+        if (uri && wantsSize) Image.getSize(uri, reportSize, () => setUnreadable(uri));
+    }, [uri, wantsSize, reportSize]);
 
     if (!uri || uri === unreadable) return fallback;
     return (

@@ -1,31 +1,39 @@
 import { asPicked } from './blobs.web.js';
 
-// A file dropped beside a target would otherwise replace the app with itself.
-for (const event of ['dragover', 'drop']) {
-    window.addEventListener(event, (drag) => carriesFiles(drag) && drag.preventDefault());
+const zones = new Map();
+let hovered;
+
+const isFolder = (item) => item.webkitGetAsEntry()?.isDirectory;
+const zoneAround = (node) => node && (zones.get(node) ?? zoneAround(node.parentNode));
+
+function hover(zone) {
+    if (zone === hovered) return;
+    hovered?.onHover(false);
+    (hovered = zone)?.onHover(true);
 }
 
-const carriesFiles = ({ dataTransfer }) => dataTransfer.types.includes('Files');
-const isFolder = (item) => item.webkitGetAsEntry()?.isDirectory;
-
-/** Reports files dragged over and dropped on a view, until the returned function is called. */
-export function watchDrops(view, { onHover, onDrop }) {
-    const stopper = new AbortController();
-    const on = (event, listener) =>
-        view.addEventListener(event, (drag) => carriesFiles(drag) && listener(drag), {
-            signal: stopper.signal,
-        });
-
-    on('dragover', () => onHover(true));
-    on('dragleave', ({ relatedTarget }) => onHover(view.contains(relatedTarget)));
-    on('drop', ({ dataTransfer }) => {
-        const items = [...dataTransfer.items].filter(({ kind }) => kind === 'file');
-        const files = items.filter((item) => !isFolder(item));
-        onHover(false);
-        onDrop(
-            files.map((item) => asPicked(item.getAsFile())),
-            { hadFolders: files.length < items.length },
-        );
+function onFileDrag(event, listener) {
+    window.addEventListener(event, (drag) => {
+        if (!drag.dataTransfer.types.includes('Files')) return;
+        // Even beside any zone, where the browser would replace the app with the file.
+        drag.preventDefault();
+        listener(drag);
     });
-    return () => stopper.abort();
+}
+
+onFileDrag('dragover', ({ target }) => hover(zoneAround(target)));
+onFileDrag('dragleave', ({ relatedTarget }) => hover(zoneAround(relatedTarget)));
+onFileDrag('drop', ({ target, dataTransfer }) => {
+    const items = [...dataTransfer.items].filter(({ kind }) => kind === 'file');
+    const picked = items
+        .filter((item) => !isFolder(item))
+        .map((item) => asPicked(item.getAsFile()));
+    hover(null);
+    zoneAround(target)?.onDrop(picked, { hadFolders: picked.length < items.length });
+});
+
+/** Calls `onHover(isOver)` and `onDrop` for a view, until the returned function is called. */
+export function watchDrops(view, listeners) {
+    zones.set(view, listeners);
+    return () => void zones.delete(view);
 }

@@ -6,7 +6,8 @@ const MAX_CACHED_COPIES = 3000;
 const USE_NOTED_EVERY_MS = 60_000;
 const SHOWN_EVERYWHERE = ['image/jpeg', 'image/png', 'image/webp'];
 
-export const copyId = ({ fileId, version, variant }) => `${fileId}/${version ?? 'current'}/${variant}`;
+export const copyId = ({ fileId, version, variant }) =>
+    `${fileId}/${version ?? 'current'}/${variant}`;
 const bytesOf = (copies) => copies.reduce((sum, copy) => sum + copy.sizeBytes, 0);
 
 /**
@@ -60,7 +61,8 @@ export function createCopies(workspace) {
         return cached
             .sort((a, b) => b.usedAt - a.usedAt)
             .filter(
-                (copy, at) => (bytes += copy.sizeBytes) > MAX_CACHED_BYTES || at + 1 >= MAX_CACHED_COPIES,
+                (copy, at) =>
+                    (bytes += copy.sizeBytes) > MAX_CACHED_BYTES || at + 1 >= MAX_CACHED_COPIES,
             );
     }
 

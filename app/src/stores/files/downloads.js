@@ -44,7 +44,10 @@ export function createDownloads({ platform, http, lifecycle }, { download, copie
         const { fileId, version, variant } = wanted;
         const id = copyId(wanted);
         if (!active.has(id)) {
-            const query = [version && `version=${version}`, variant === 'content' && `intent=${intent}`];
+            const query = [
+                version && `version=${version}`,
+                variant === 'content' && `intent=${intent}`,
+            ];
             const route = `/files/${fileId}/${variant}?${query.filter(Boolean).join('&')}`;
             const stopper = new AbortController();
             const done = fetchCopy(wanted, route, stopper.signal).finally(() => active.delete(id));

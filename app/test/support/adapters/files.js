@@ -62,10 +62,19 @@ export function testFileAdapters() {
         localFiles: memoryFiles(stored),
         wire: nodeWire(stored),
         exporter: { save: exportBy('save'), share: exportBy('share') },
-        permissions: { denied, check: isGranted, request: isGranted, openSettings: async () => true },
+        permissions: {
+            denied,
+            check: isGranted,
+            request: isGranted,
+            openSettings: async () => true,
+        },
         exported,
         /** What a picker would give for this content. */
-        pick: (name, content, mime = MIMES[name.split('.').pop()] ?? 'application/octet-stream') => ({
+        pick: (
+            name,
+            content,
+            mime = MIMES[name.split('.').pop()] ?? 'application/octet-stream',
+        ) => ({
             name,
             mime,
             ...describe(Buffer.from(content)),
