@@ -25,6 +25,6 @@ export function createVault({ platform: { localFiles, device }, account }) {
                 if (isOld && !inUse.has(path)) await localFiles.remove(path);
             }
         },
-        erase: () => localFiles.removeFolder(folder),
+        erase: () => localFiles.erase(folder),
     };
 }

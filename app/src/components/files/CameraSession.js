@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { useEffect, useRef, useState } from 'react';
 import { Image, StatusBar, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -7,6 +6,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { takeBackButton } from '../../platform/backButton.js';
 import { Viewfinder } from '../../platform/files/Viewfinder.js';
 import { colors, radius, space } from '../../theme/index.js';
+import { photoName } from '../../utils/photoName.js';
 import { counted } from '../../utils/wording.js';
 import { ActionButton } from '../common/ActionButton.js';
 import { RoundButton } from '../common/RoundButton.js';
@@ -15,8 +15,6 @@ import { Type } from '../common/Type.js';
 import { CountBadge } from '../ui/Badges.js';
 import { confirm } from '../ui/confirm.js';
 import { Notice } from '../ui/Notice.js';
-
-const photoName = () => `Photo ${format(new Date(), 'yyyy-MM-dd HH.mm.ss')}.jpg`;
 
 /** The full-screen camera. One photo is reviewed before use; `multiple` ones are taken in a row. */
 export const CameraSession = ({ title = 'Camera', multiple, scaleDown, onFinish, ...options }) => {

@@ -43,7 +43,7 @@ export const localFiles = {
     list: async (folder) =>
         (await blobs.pathsIn(folder)).map((path) => path.slice(folder.length + 1)),
     remove: blobs.remove,
-    removeFolder: async (folder) => blobs.removeAll(await blobs.pathsIn(folder)),
+    erase: async (folder) => blobs.removeAll(await blobs.pathsIn(folder)),
     /** One tab at a time. Locks need HTTPS; without them tabs repeat work, but double nothing. */
     exclusively: (name, signal, work) =>
         navigator.locks ? navigator.locks.request(name, { signal }, work) : work(),

@@ -18,7 +18,7 @@ function memoryFiles(stored) {
         readText: async (path) => bytesAt(path).toString(),
         list: async (folder) => inFolder(folder).map((path) => path.slice(folder.length + 1)),
         remove: async (path) => void stored.delete(path),
-        removeFolder: async (folder) => inFolder(folder).forEach((path) => stored.delete(path)),
+        erase: async (folder) => inFolder(folder).forEach((path) => stored.delete(path)),
         exclusively: (_name, _signal, work) => work(),
         dump: () => Object.fromEntries(stored),
     };

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">EmployeeWorkflow</string>
+    <string name="app_name">Employee Workflow</string>
 </resources>
