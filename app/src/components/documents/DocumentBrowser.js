@@ -1,0 +1,160 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useAdding } from '../../hooks/useAdding.js';
+import { useBackButton } from '../../hooks/useBackButton.js';
+import { useDocumentActions } from '../../hooks/useDocumentActions.js';
+import { useDocumentSearch } from '../../hooks/useDocumentSearch.js';
+import { useListing } from '../../hooks/useListing.js';
+import { useItemSelection } from '../../hooks/useItemSelection.js';
+import { useUploadTrouble } from '../../hooks/useUploadTrouble.js';
+import { useWorkspace } from '../../hooks/useWorkspace.js';
+import { Spinner } from '../common/Spinner.js';
+import { Type } from '../common/Type.js';
+import { DropZone } from '../files/DropZone.js';
+import { AddButton } from '../ui/AddButton.js';
+import { Page } from '../ui/Page.js';
+import { Breadcrumbs, trailTo } from './Breadcrumbs.js';
+import { BrowserMenu } from './BrowserMenu.js';
+import { DocumentSearchBox } from './DocumentSearchBox.js';
+import { ItemList } from './ItemList.js';
+import { PendingCard } from './PendingCard.js';
+import { emptyLook, NO_MATCHES } from './places.js';
+import { isSharedPlace, PlaceTabs, SharedPills } from './PlaceTabs.js';
+import { SearchFilters } from './SearchFilters.js';
+import { SelectionBar } from './SelectionBar.js';
+import { SortButton } from './SortButton.js';
+
+const LOST = {
+    icon: 'folder-lock-outline',
+    tone: 'neutral',
+    title: 'This folder is not available',
+    text: 'It was removed, or is no longer shared with you.',
+};
+
+const MoreToCome = ({ failure }) =>
+    failure ? (
+        <Type variant="detail" muted center style={styles.more}>
+            The rest of this list will load when the server can be reached.
+        </Type>
+    ) : (
+        <Spinner />
+    );
+
+/** A whole screen for one location. With `isTab` it has the places above it, and Back leads up. */
+export const DocumentBrowser = ({ location, onGo, isTab }) => {
+    const { preferences } = useWorkspace().documents;
+    const grid = useStore(preferences, (state) => state.grid);
+    const { folder, hasMore, failure, list } = useListing(location);
+    const trail = trailTo(location, folder);
+
+    const [text, setText] = useState('');
+    const [filters, setFilters] = useState({});
+    const isSearching = Boolean(text.trim());
+    const folderId = filters.isNarrowed ? folder?.id : undefined;
+    const search = useDocumentSearch(text, { kind: filters.kind, folderId });
+    const shown = isSearching ? search.list : list;
+    const scope = isSearching ? 'search' : location;
+
+    function go(to) {
+        setText('');
+        setFilters({});
+        onGo(to);
+    }
+
+    const selection = useItemSelection(shown.items, scope);
+    const actions = useDocumentActions({ onGo: go, onDone: selection.end });
+    const adding = useAdding(location, folder, actions.show);
+    const trouble = useUploadTrouble();
+
+    const above = trail.length ? trail[trail.length - 2]?.id : 'mine';
+    const goUp = isTab && above ? () => go(above) : undefined;
+    const onBack = selection.chosen ? selection.end : goUp;
+    useBackButton(onBack);
+
+    const menu = {
+        icon: 'dots-horizontal',
+        label: 'More',
+        onPress: () => actions.show(BrowserMenu, { folder, actions, onSelect: selection.begin }),
+    };
+    const header = selection.chosen
+        ? {
+              title: `${selection.chosen.length} selected`,
+              actions: [{ icon: 'select-all', label: 'Select all', onPress: selection.chooseAll }],
+          }
+        : { title: (!isTab && folder?.name) || 'Documents', actions: [menu] };
+
+    const results = {
+        placeholder: NO_MATCHES,
+        header: (
+            <SearchFilters
+                filters={filters}
+                folder={folder}
+                fromDevice={search.fromDevice}
+                onChange={setFilters}
+            />
+        ),
+    };
+    const contents = {
+        placeholder: { ...emptyLook(location), action: adding.first },
+        ...(failure?.status === 404 && {
+            failure: null,
+            placeholder: {
+                ...LOST,
+                action: { title: 'Go to My files', onPress: () => go('mine') },
+            },
+        }),
+        ListFooterComponent: hasMore ? <MoreToCome failure={failure} /> : null,
+        header: (
+            <>
+                <View style={styles.toolbar}>
+                    {isSharedPlace(location) ? (
+                        <SharedPills location={location} onGo={go} />
+                    ) : (
+                        <Breadcrumbs trail={trail} current={location} onGo={go} />
+                    )}
+                    {location !== 'recent' && <SortButton />}
+                </View>
+                <PendingCard location={location} onRetry={trouble.retry} />
+            </>
+        ),
+    };
+
+    return (
+        <Page {...header} onBack={onBack}>
+            {isTab && <PlaceTabs place={trail[0]?.id} onGo={go} />}
+            <DocumentSearchBox value={text} onChange={setText} />
+            <DropZone
+                disabled={!adding.takesFiles || isSearching}
+                label={`Drop files into ${trail[trail.length - 1]?.name}`}
+                onDrop={adding.upload}
+            >
+                <ItemList
+                    key={scope}
+                    {...shown}
+                    {...(isSearching ? results : contents)}
+                    grid={grid && !isSearching}
+                    isAway={['search', 'recent', 'starred'].includes(scope)}
+                    selection={selection}
+                    actions={actions}
+                    onDrop={adding.upload}
+                />
+            </DropZone>
+            {selection.chosen && <SelectionBar items={selection.chosen} actions={actions} />}
+            {adding.main && !selection.chosen && !isSearching && <AddButton {...adding.main} />}
+            {actions.sheet}
+            {trouble.sheets}
+        </Page>
+    );
+};
+
+const styles = StyleSheet.create({
+    toolbar: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        minHeight: 44,
+        marginVertical: -10,
+    },
+    more: { padding: 16 },
+});

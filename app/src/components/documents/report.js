@@ -1,0 +1,32 @@
+import { counted } from '../../utils/wording.js';
+import { toast } from '../ui/toast.js';
+
+const SHOWN_LENGTH = 40;
+
+export function quoted(name) {
+    const letters = [...name];
+    const isLong = letters.length > SHOWN_LENGTH;
+    return `“${isLong ? `${letters.slice(0, SHOWN_LENGTH).join('')}…` : name}”`;
+}
+
+export const named = (items) =>
+    items.length === 1 ? quoted(items[0].name) : counted(items.length, 'item');
+
+const itemsOf = (entries) => entries.map(({ item }) => item);
+
+function failureText(failed) {
+    return `${named(itemsOf(failed))}: ${failed[0].error.message}`;
+}
+
+/** Tells the outcome of a change to several items. `undo(done)` gives an outcome of its own. */
+export function report({ done, failed }, wording, undo) {
+    async function onPress() {
+        const undone = await undo(done);
+        if (undone.failed.length) toast.error(failureText(undone.failed));
+    }
+    if (!done.length) return toast.error(failureText(failed));
+    const action = undo && { title: 'Undo', onPress };
+    const success = `${named(itemsOf(done))} ${wording}`;
+    if (failed.length) toast.error(`${success}. Not ${failureText(failed)}`, action);
+    else toast.success(success, action);
+}
