@@ -1,0 +1,154 @@
+import { sql } from 'kysely';
+import { COMPANY_TOP } from '../../../../domain/documents.js';
+import { invalid } from '../../../../domain/errors.js';
+import { selectPage } from '../../infra/database/paging.js';
+import { now } from '../../infra/ids.js';
+import { findFiles } from '../files/access.js';
+import { foldersUnder, grantedItems, isGranted, isInside, isReadable } from './access.js';
+import { announceToPeople } from './announce.js';
+import { findNamesakes, settleName } from './names.js';
+import { companyAnchor, findAnchored, homeAnchor, requireDestination } from './places.js';
+import { findDocuments, requireDocument, requireItem, selectItems, toRecords } from './records.js';
+import { changeTree } from './tree.js';
+
+const SORT_COLUMNS = { name: 'sortKey', updatedAt: 'updatedAt', size: 'sizeBytes' };
+
+const childrenOf = (db, parentId = '') => selectItems(db).where('parentId', '=', parentId);
+const among = (db, ids) => selectItems(db).where('documents.id', 'in', ids);
+const fixedItems = (db, actor) => grantedItems(db, actor).where('isFixed', '=', true);
+
+const PLACES = {
+    mine: async (db, actor) => childrenOf(db, await findAnchored(db, homeAnchor(actor.id))),
+    company: async (db, actor) =>
+        childrenOf(db, await findAnchored(db, companyAnchor(actor.companyId))).where(
+            isReadable(db, actor),
+        ),
+    groups: (db, actor) => among(db, fixedItems(db, actor)).where('anchor', 'is not', null),
+    // What was shared with the actor and is reached through no other place or shared folder.
+    async shared(db, actor) {
+        const companyTop = await findAnchored(db, companyAnchor(actor.companyId));
+        const parentId = sql`coalesce("parentId", 'none')`;
+        return among(db, grantedItems(db, actor))
+            .where('documents.id', 'not in', fixedItems(db, actor))
+            .where(parentId, 'not in', foldersUnder(db, grantedItems(db, actor)))
+            .where(parentId, '!=', companyTop ?? '');
+    },
+    starred(db, actor) {
+        const stars = db.selectFrom('starredDocuments').select('itemId');
+        return among(db, stars.where('userId', '=', actor.id)).where(isReadable(db, actor));
+    },
+};
+
+async function selectPlace(db, actor, { place, folderId }) {
+    if (!folderId) return PLACES[place](db, actor);
+    if (folderId === COMPANY_TOP) return PLACES.company(db, actor);
+    await requireItem(db, actor, 'folder', folderId);
+    return childrenOf(db, folderId);
+}
+
+/** Folders, then files. A cursor names the kind that it is in, then the position among those. */
+async function pageByKind(items, { kind, sort, direction, limit, cursor }) {
+    const kinds = kind ? [kind] : ['folder', 'file'];
+    const [startKind, position] = cursor ? cursor.split('.') : kinds;
+    if (!kinds.includes(startKind)) throw invalid('This cursor is not from this list', 'cursor');
+
+    const rows = [];
+    for (const current of kinds.slice(kinds.indexOf(startKind))) {
+        const ofKind = items.where('kind', '=', current).where('inTrash', '=', false);
+        if (rows.length === limit) {
+            const next = await ofKind.limit(1).executeTakeFirst();
+            return { items: rows, nextCursor: next ? `${current}.` : null };
+        }
+        // Folders have no size, so they keep the order of their names.
+        const byName = current === 'folder' && sort === 'size';
+        const page = await selectPage(
+            ofKind,
+            { limit: limit - rows.length, cursor: cursor && current === startKind && position },
+            [SORT_COLUMNS[byName ? 'name' : sort], 'id'],
+            byName ? 'asc' : direction,
+        );
+        rows.push(...page.items);
+        if (page.nextCursor) return { items: rows, nextCursor: `${current}.${page.nextCursor}` };
+    }
+    return { items: rows, nextCursor: null };
+}
+
+export const selectTrash = (db, actor, role) =>
+    selectItems(db)
+        .where('companyId', '=', actor.companyId)
+        .where('trashedAt', 'is not', null)
+        .where(isGranted(db, actor, role));
+
+async function pageOf(db, actor, query) {
+    const { place, folderId, kind } = query;
+    const ofKind = (items) => (kind ? items.where('kind', '=', kind) : items);
+    if (!folderId && place === 'trash') {
+        const trash = ofKind(selectTrash(db, actor, 'editor'));
+        return selectPage(trash, query, ['trashedAt', 'id'], 'desc');
+    }
+    if (!folderId && place === 'recent') {
+        const recent = ofKind(selectItems(db))
+            .innerJoin('recentDocuments', 'itemId', 'documents.id')
+            .select(['at', 'itemId'])
+            .where('userId', '=', actor.id)
+            .where(isReadable(db, actor));
+        return selectPage(recent, query, ['at', 'itemId'], 'desc');
+    }
+    return pageByKind(await selectPlace(db, actor, query), query);
+}
+
+export async function listDocuments({ db, hooks }, actor, query) {
+    const page = await pageOf(db, actor, query);
+    const items = await toRecords(db, actor, page.items);
+    const trashed = items.filter(({ trashedAt }) => trashedAt).map(({ id }) => id);
+    const kept = trashed.length ? await keptAmong(hooks, db, trashed) : new Set();
+    for (const item of items) if (kept.has(item.id)) item.expiresAt = null;
+    return { ...page, items };
+}
+
+/** The files that may never be deleted for good, such as signed ones. */
+export async function keptAmong(hooks, db, fileIds) {
+    const answers = await hooks.run('documents:kept', db, fileIds);
+    return new Set(answers.flatMap((answer) => [...answer]));
+}
+
+export async function listFilesInside({ db }, actor, folderId, paging) {
+    await requireItem(db, actor, 'folder', folderId);
+    const files = selectItems(db)
+        .where(isInside(db, folderId))
+        .where((eb) => eb.and({ kind: 'file', inTrash: false }));
+    const page = await selectPage(files, paging, ['parentId', 'sortKey', 'id']);
+    return { ...page, items: await toRecords(db, actor, page.items) };
+}
+
+/** How the files and folders that a device holds now stand, and which it must drop. */
+export async function checkHeld(context, actor, ids) {
+    const { db } = context;
+    const documents = await findDocuments(db, actor, ids);
+    const without = (found) => {
+        const foundIds = new Set(found.map(({ id }) => id));
+        return ids.filter((id) => !foundIds.has(id));
+    };
+    const items = [...documents, ...(await findFiles(context, db, actor, without(documents)))];
+    return { items, goneIds: without(items) };
+}
+
+export async function describeClash({ db }, actor, { folderId, name, kind }) {
+    const parent = await requireDestination(db, actor, folderId, kind);
+    const namesakeIds = (await findNamesakes(db, parent.id, [name])).map(({ id }) => id);
+    const [existing = null] = await findDocuments(db, actor, namesakeIds);
+    return { existing, freeName: await settleName(db, parent.id, { kind, name }, 'keepBoth') };
+}
+
+export const setStarred = (context, actor, kind, id, starred) =>
+    changeTree(context.db, actor.companyId, async (tx) => {
+        const record = await requireDocument(tx, actor, kind, id);
+        const star = { userId: actor.id, itemId: id };
+        if (starred === record.starred) return record;
+        const change = starred
+            ? tx.insertInto('starredDocuments').values({ ...star, at: now() })
+            : tx.deleteFrom('starredDocuments').where((eb) => eb.and(star));
+        await change.execute();
+        announceToPeople(context, tx, [actor.id]);
+        return { ...record, starred };
+    });
