@@ -64,7 +64,8 @@ export const newGrant = z
         everyone: z.boolean().optional(),
     })
     .refine(
-        (grant) => [grant.userId, grant.conversationId, grant.everyone].filter(Boolean).length === 1,
+        (grant) =>
+            [grant.userId, grant.conversationId, grant.everyone].filter(Boolean).length === 1,
         { error: 'Share with one person, one group or everyone', path: ['userId'] },
     );
 

@@ -25,7 +25,11 @@ async function copyFile(context, tx, actor, id, { name, ...placement }) {
     const file = await getFile(context, tx, actor, id);
     if (isPersonal(file)) throw invalid(`A ${file.purpose} cannot be saved to Documents`);
     if (file.purpose === 'document') await logCopied(tx, actor, [file]);
-    return addDocument(context, tx, actor, { ...placement, name: name ?? file.name, content: file });
+    return addDocument(context, tx, actor, {
+        ...placement,
+        name: name ?? file.name,
+        content: file,
+    });
 }
 
 async function copyFolder(context, tx, actor, id, { name, folderId, onClash }) {

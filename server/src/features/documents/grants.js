@@ -52,7 +52,9 @@ export const grantAccess = (context, actor, kind, id, body) =>
         if (earlier?.role === body.role) return toGrant(earlier);
         if (earlier?.isFixed) throw invalid('They already have access that cannot be changed');
         if (!earlier && own.length >= MAX_GRANTS) {
-            throw invalid(`One item can be shared ${MAX_GRANTS} times. Share with a group instead.`);
+            throw invalid(
+                `One item can be shared ${MAX_GRANTS} times. Share with a group instead.`,
+            );
         }
         const grant = await putGrant(tx, id, { grantee, role: body.role });
         await logActivity(tx, actor, 'shared', id, detailsOf(grant));

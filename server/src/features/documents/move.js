@@ -58,10 +58,17 @@ export async function previewMove({ db }, actor, kind, id, folderId) {
     const after = await expandGrants(db, grantsAfter);
 
     const roleIn = ({ people, everyone }, userId) => strongestRole([people.get(userId), everyone]);
-    const named = await findColleagues(db, actor, [...before.people.keys(), ...after.people.keys()]);
+    const named = await findColleagues(db, actor, [
+        ...before.people.keys(),
+        ...after.people.keys(),
+    ]);
     const changes = named
         .filter(({ active }) => active)
-        .map(({ id: userId }) => ({ userId, was: roleIn(before, userId), role: roleIn(after, userId) }));
+        .map(({ id: userId }) => ({
+            userId,
+            was: roleIn(before, userId),
+            role: roleIn(after, userId),
+        }));
     const everyoneGains = after.everyone && !hasRole(before.everyone, after.everyone);
     const everyoneLoses = before.everyone && !after.everyone;
     const ownerIn = (grants) => grants.find(({ role }) => role === 'owner').grantee;

@@ -36,7 +36,8 @@ async function purge(context, tx, item) {
         .where(isInside(tx, item.id))
         .execute();
     const rows = new Map([item, ...inside].map((row) => [row.id, row]));
-    const idsOf = (kind) => [...rows.values()].filter((row) => row.kind === kind).map(({ id }) => id);
+    const idsOf = (kind) =>
+        [...rows.values()].filter((row) => row.kind === kind).map(({ id }) => id);
 
     const spared = new Set();
     for (const fileIds of inChunks(idsOf('file'))) {

@@ -18,7 +18,13 @@ import { createFolder } from './add.js';
 import { copyItem } from './copy.js';
 import { explainAccess, grantAccess, revokeAccess } from './grants.js';
 import { handOverDocuments } from './handover.js';
-import { checkHeld, describeClash, listDocuments, listFilesInside, setStarred } from './listings.js';
+import {
+    checkHeld,
+    describeClash,
+    listDocuments,
+    listFilesInside,
+    setStarred,
+} from './listings.js';
 import { moveOrRename, previewMove } from './move.js';
 import { deleteForGood, emptyTrash } from './purge.js';
 import { pathOf, requireDocument, requireItem } from './records.js';
@@ -81,8 +87,10 @@ function fileRoutes(app, context) {
         items: pathOf(await requireItem(db, actor, 'file', params.id)),
         nextCursor: null,
     }));
-    app.get('/files/:id/versions', aboutOne("A file's versions", paged), ({ actor, params, query }) =>
-        listVersions(context, actor, params.id, query),
+    app.get(
+        '/files/:id/versions',
+        aboutOne("A file's versions", paged),
+        ({ actor, params, query }) => listVersions(context, actor, params.id, query),
     );
     app.post(
         '/files/:id/versions',
@@ -175,8 +183,10 @@ export function routes(app, context) {
         }),
         ({ actor, body }) => checkHeld(context, actor, body.ids),
     );
-    app.delete('/documents/trash', about('Delete for good what you own in the trash'), ({ actor }) =>
-        emptyTrash(context, actor),
+    app.delete(
+        '/documents/trash',
+        about('Delete for good what you own in the trash'),
+        ({ actor }) => emptyTrash(context, actor),
     );
     app.get('/storage', about('Storage totals'), ({ actor }) => describeStorage(context, actor));
     app.post(

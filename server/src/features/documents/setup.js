@@ -13,8 +13,8 @@ export function setup(context) {
     hooks.add('file:read', async (actor, file, intent) => {
         if (file.purpose !== 'document') return;
         // Files must still open when the disk is too full to take the entry.
-        await logReading(db, actor, file, intent === 'open' ? 'opened' : 'downloaded').catch((err) =>
-            log.warn({ err }, 'could not record that a document was read'),
+        await logReading(db, actor, file, intent === 'open' ? 'opened' : 'downloaded').catch(
+            (err) => log.warn({ err }, 'could not record that a document was read'),
         );
     });
     hooks.add('file:processed', async (tx, { id, companyId, purpose, createdById }) => {

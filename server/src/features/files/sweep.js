@@ -17,7 +17,7 @@ async function sweepUploads(context) {
         .select('id')
         .where('touchedAt', '<', now(-KEEP_UNUSED_MS))
         .limit(BATCH);
-    for (let batch; (batch = await abandoned.execute()).length; ) {
+    for (let batch; (batch = await abandoned.execute()).length;) {
         for (const { id } of batch) await discardUpload(context, id);
     }
     for await (const key of blobs.parts.list()) {
@@ -54,7 +54,7 @@ const sweepAttachmentsAfter = (context, lastId) =>
 /** Frees what nothing uses: abandoned uploads, files attached to nothing, and unnamed bytes. */
 export async function sweepStorage(context) {
     await sweepUploads(context);
-    for (let lastId = ''; lastId !== undefined; ) {
+    for (let lastId = ''; lastId !== undefined;) {
         lastId = await sweepAttachmentsAfter(context, lastId);
     }
     await sweepSpool(context.settings);

@@ -73,7 +73,11 @@ export async function appendPart({ blobs, db, settings }, uploadId, start, chunk
 async function dropParts({ blobs, db }, uploadId, change) {
     const parts = await inTransaction(db, async (tx) => {
         // Written first to lock the row, so that no part is added meanwhile.
-        await tx.updateTable('uploads').set({ touchedAt: now() }).where('id', '=', uploadId).execute();
+        await tx
+            .updateTable('uploads')
+            .set({ touchedAt: now() })
+            .where('id', '=', uploadId)
+            .execute();
         const dropped = await tx
             .deleteFrom('uploadParts')
             .where('uploadId', '=', uploadId)
@@ -112,7 +116,9 @@ export async function sealUpload(context, actor, id) {
     }
     const blob = await joinParts(context, id);
     if (blob?.sizeBytes === sizeBytes) {
-        await dropParts(context, id, (tx) => tx.updateTable('uploads').set({ sha256: blob.sha256 }));
+        await dropParts(context, id, (tx) =>
+            tx.updateTable('uploads').set({ sha256: blob.sha256 }),
+        );
         return blob;
     }
     // Parts are missing: a repeat of this request has just sealed it, or a backup was restored.

@@ -24,7 +24,7 @@ export const referencedAmong = ({ db, hooks }, hashes) =>
 export async function* referencedBlobs({ db, hooks }) {
     const columns = hooks.list('blobs:references');
     for (const [index, { table, column }] of columns.entries()) {
-        for (let last = ''; last !== undefined; ) {
+        for (let last = ''; last !== undefined;) {
             const rows = await db
                 .selectFrom(table)
                 .select(`${column} as sha256`)
