@@ -14,11 +14,11 @@ export const messageText = text('A message', { max: MAX_MESSAGE_LENGTH, required
 export const groupTitle = text('Group name', { max: 120 });
 export const streamNumber = z.int().min(0);
 
-const tooManyPeople = `A group can have at most ${MAX_GROUP_SIZE.toLocaleString('en-US')} members`;
+export const TOO_MANY_MEMBERS = `A group can have at most ${MAX_GROUP_SIZE.toLocaleString('en-US')} members`;
 export const memberList = z
     .array(id, 'Choose at least one colleague')
     .min(1, 'Choose at least one colleague')
-    .max(MAX_GROUP_SIZE, tooManyPeople);
+    .max(MAX_GROUP_SIZE, TOO_MANY_MEMBERS);
 
 export const newConversation = z.object({
     memberIds: memberList,
@@ -26,6 +26,7 @@ export const newConversation = z.object({
     title: groupTitle.optional(),
     historyVisible: z.boolean().default(false),
     adminsOnly: z.boolean().default(false),
+    ...queuedWriteFields,
 });
 
 export const groupChanges = z

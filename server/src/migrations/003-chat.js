@@ -69,7 +69,7 @@ export async function up(db, kit) {
         .addColumn('remindedAt', text)
         .execute();
     await index('messages', ['conversationId', 'seq'], (all) => all.unique());
-    await index('messages', ['senderId', 'clientKey'], (all) => all.unique());
+    await index('messages', ['clientKey', 'senderId'], (all) => all.unique());
     // Partial, so that a plain text adds to none of them.
     await index('messages', ['conversationId', 'changedSeq'], having('changedSeq'));
     await index('messages', ['conversationId', 'pinnedAt'], having('pinnedAt'));

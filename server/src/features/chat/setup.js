@@ -1,0 +1,21 @@
+import { addSyncSource } from '../sync/pull.js';
+import { setUpAttachments } from './attachments.js';
+import { followMessages } from './followers.js';
+import { keepAdminsAfterAccountChange } from './members.js';
+import { setUpPresence } from './presence.js';
+import { chatPosition, pullConversations } from './pull.js';
+import { pushMessages } from './pushes.js';
+import { createSender } from './sending.js';
+
+export function setup(context) {
+    context.sendMessage = createSender(context);
+    addSyncSource(context, 'chat', chatPosition, (actor, from) =>
+        pullConversations(context, actor, from),
+    );
+    followMessages(context, 'push', (tx, rows) => pushMessages(context, tx, rows));
+    context.hooks.add('account:changed', (tx, change) =>
+        keepAdminsAfterAccountChange(context, tx, change),
+    );
+    setUpAttachments(context);
+    setUpPresence(context);
+}
