@@ -17,7 +17,7 @@ export async function startServer(environment) {
         app.register(async (scope) => routes(scope, context));
     }
     serveHealth(app, context);
-    const onEvent = serveSockets(app.server, context, identify);
+    const onEvent = serveSockets(app, context, identify);
     for (const { events } of await importFeatures('events.js')) events(onEvent, context);
 
     let stopping;

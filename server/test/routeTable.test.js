@@ -1,11 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { importFolder } from '../src/infra/modules.js';
+import { fillSampleCompany, SECRET } from './support/sampleCompany.js';
 import { startTestServer } from './support/server.js';
 
-// Each file in routeSamples fills one company with records whose text holds SECRET, and returns a
-// valid `{params, query, body, headers}` that names those records for each of its routes.
-const SECRET = 'zxconfidential';
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 const PUBLIC_ROUTES = [
     'GET /',
@@ -19,28 +16,14 @@ const PUBLIC_ROUTES = [
     'POST /auth/refresh',
 ];
 
-let server, routes, outsider, insiders;
-const samples = {};
+let server, routes, samples, outsider, insiders;
 
 before(async () => {
     server = await startTestServer();
-    const { admin, hire } = await server.company({ name: SECRET });
-    const manager = await hire({ fullName: SECRET, role: 'manager' });
-    const member = await hire({ fullName: SECRET, managerId: manager.id });
-    insiders = [admin.id, manager.id, member.id, admin.user.companyId];
+    const filled = await fillSampleCompany(server);
+    ({ routes, samples } = filled);
+    insiders = [...filled.people.map(({ id }) => id), filled.people[0].user.companyId];
     outsider = (await server.company()).admin;
-    for (const [, file] of await importFolder(new URL('./routeSamples/', import.meta.url))) {
-        Object.assign(samples, await file.default({ server, admin, manager, member, SECRET }));
-    }
-
-    const table = server.app.routeTable.flatMap((route) =>
-        [route.method]
-            .flat()
-            .map((method) => ({ ...route, method, name: `${method} ${route.url}` })),
-    );
-    const isAddedForGet = ({ method, url }) =>
-        method === 'HEAD' && table.some(({ name }) => name === `GET ${url}`);
-    routes = table.filter((route) => !isAddedForGet(route));
 });
 after(() => server.stop());
 

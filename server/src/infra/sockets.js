@@ -8,9 +8,10 @@ const MAX_SOCKETS_PER_PERSON = 30;
  * Accepts signed-in sockets, and returns `onEvent(name, schema, handler)`. A handler is given
  * `(actor, input, socket)`; its result or its refusal is the acknowledgement.
  */
-export function serveSockets(httpServer, { realtime, hooks, rateLimit, log }, identify) {
+export function serveSockets(app, { realtime, hooks, rateLimit, log }, identify) {
     const { io } = realtime;
     const handlers = new Map();
+    app.decorate('eventTable', handlers);
 
     async function answer(socket, name, input) {
         try {
@@ -26,7 +27,7 @@ export function serveSockets(httpServer, { realtime, hooks, rateLimit, log }, id
     const announce = (event, socket) =>
         hooks.run(event, socket).catch((err) => log.error({ err }, `${event} failed`));
 
-    io.attach(httpServer);
+    io.attach(app.server);
     io.use(async (socket, next) => {
         try {
             const actor = await identify(socket.handshake.auth.token);

@@ -7,20 +7,26 @@ import { freePort } from './services.js';
 
 const OWN_BIN = fileURLToPath(new URL('../../bin/employee-workflow.js', import.meta.url));
 
+const commandLine = (words, { bin = OWN_BIN, through = [] } = {}) => [
+    ...through,
+    process.execPath,
+    bin,
+    ...words,
+];
+
 /** Runs `employee-workflow` as an operator does, and gives `{ok, out, err}`. */
-export function runCommand(settings, args, { bin = OWN_BIN } = {}) {
+export function runCommand(settings, words, launch) {
+    const [program, ...args] = commandLine(words, launch);
+    const options = { env: { ...process.env, ...settings } };
     return new Promise((resolve) =>
-        execFile(
-            process.execPath,
-            [bin, ...args],
-            { env: { ...process.env, ...settings } },
-            (failure, out, err) => resolve({ ok: !failure, out, err }),
+        execFile(program, args, options, (failure, out, err) =>
+            resolve({ ok: !failure, out, err }),
         ),
     );
 }
 
 /** `employee-workflow serve` in a process of its own, which may be killed and started again. */
-export async function spawnServer(settings, { bin = OWN_BIN, through = [] } = {}) {
+export async function spawnServer(settings, launch) {
     const env = { ...process.env, ...settings, PORT: await freePort() };
     const url = `http://127.0.0.1:${env.PORT}`;
     let child;
@@ -32,7 +38,7 @@ export async function spawnServer(settings, { bin = OWN_BIN, through = [] } = {}
             return child.pid;
         },
         async start() {
-            const [program, ...args] = [...through, process.execPath, bin, 'serve'];
+            const [program, ...args] = commandLine(['serve'], launch);
             child = spawn(program, args, { env, stdio: ['ignore', 'ignore', 'inherit'] });
             process.once('exit', killChild);
             await eventually(async () => (await fetch(`${url}/health`)).ok, 60_000);
@@ -45,23 +51,14 @@ export async function spawnServer(settings, { bin = OWN_BIN, through = [] } = {}
             return child.exitCode;
         },
         /** Creates a company by the command line, and signs its admin in. */
-        async admin(code = 'acme') {
-            const options = [
-                '--code',
-                code,
-                '--name',
-                'Acme',
-                '--timezone',
-                'UTC',
-                '--admin',
-                'chief',
-            ];
+        async admin(commandLaunch = launch) {
+            const words = 'company create --code acme --name Acme --timezone UTC --admin chief';
             await runCommand(
                 { ...settings, ADMIN_PASSWORD: PASSWORD },
-                ['company', 'create', ...options],
-                { bin },
+                words.split(' '),
+                commandLaunch,
             );
-            return signIn(url, code, 'chief');
+            return signIn(url, 'acme', 'chief');
         },
     };
     return server.start();

@@ -29,7 +29,7 @@ function need(name) {
 }
 
 /** A program of our own on loopback, which can be restarted with its data. */
-async function supervise({ url, folder, program, args, options, signal, probe }) {
+export async function supervise({ url, folder, program, args, options, signal, probe }) {
     let child;
     const kill = () => child.kill(signal);
     async function start() {
@@ -55,9 +55,10 @@ async function supervise({ url, folder, program, args, options, signal, probe })
     };
 }
 
-const scratchFolder = (name) => mkdtempSync(path.join(tmpdir(), `${name}-`));
+export const scratchFolder = (name) => mkdtempSync(path.join(tmpdir(), `${name}-`));
 
-export async function startPostgres() {
+/** `through` is a command to run it under, such as taskset. */
+export async function startPostgres({ through = [] } = {}) {
     const [folder, port] = [scratchFolder('postgres'), await freePort()];
     // PostgreSQL refuses to run as root.
     const idOfNobody = (flag) => Number(execFileSync('id', [flag, 'nobody']));
@@ -73,11 +74,12 @@ export async function startPostgres() {
         await client.connect();
         await client.end();
     }
-    const args = ['-D', folder, '-h', '127.0.0.1', '-p', port, '-k', folder, '-N', 300];
+    const flags = ['-D', folder, '-h', '127.0.0.1', '-p', port, '-k', folder, '-N', 300];
+    const [program, ...args] = [...through, need('postgres'), ...flags];
     return supervise({
         url,
         folder,
-        program: need('postgres'),
+        program,
         args,
         options,
         signal: 'SIGINT',

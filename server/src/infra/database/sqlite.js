@@ -14,20 +14,25 @@ function portableStatement(statement) {
         .columns()
         .map(({ name, type }) => [name, DECODERS[type?.toLowerCase()]])
         .filter(([, decode]) => decode);
-    function all(values) {
-        const rows = statement.all(encode(values));
-        for (const [name, decode] of decoders) {
-            for (const row of rows) if (row[name] !== null) row[name] = decode(row[name]);
-        }
-        return rows;
+    function decodeRow(row) {
+        for (const [name, decode] of decoders)
+            if (row[name] !== null) row[name] = decode(row[name]);
+        return row;
     }
-    return { reader: true, all };
+    return {
+        reader: true,
+        all: (values) => statement.all(encode(values)).map(decodeRow),
+        *iterate(values) {
+            for (const row of statement.iterate(encode(values))) yield decodeRow(row);
+        },
+    };
 }
 
 class WriteLockingDriver extends SqliteDriver {
     // A deferred transaction fails at once, with no wait, if a command has written since it read.
-    async beginTransaction(connection) {
-        await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+    async beginTransaction(connection, { accessMode }) {
+        const begin = accessMode === 'read only' ? 'begin' : 'begin immediate';
+        await connection.executeQuery(CompiledQuery.raw(begin));
     }
 
     // SQLite rolls back by itself on a full disk, and a second rollback would hide that cause.
