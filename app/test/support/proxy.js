@@ -14,12 +14,12 @@ const SOCKET_ACK = /^43\d+/;
  */
 export async function startProxy(targetUrl) {
     const links = new Set();
-    const proxy = { fault: null, offline: false, socketsBlocked: false, requests: [] };
+    const proxy = { targetUrl, fault: null, offline: false, socketsBlocked: false, requests: [] };
 
     const forward = ({ method, url, headers }, body) =>
         new Promise((resolve, reject) => {
             const options = { method, headers, agent: false };
-            http.request(targetUrl + url, options, resolve)
+            http.request(proxy.targetUrl + url, options, resolve)
                 .on('error', reject)
                 .end(body);
         });
@@ -65,7 +65,7 @@ export async function startProxy(targetUrl) {
     server.on('upgrade', (request, link, head) => {
         if (proxy.offline || proxy.socketsBlocked) return link.destroy();
         sockets.handleUpgrade(request, link, head, (client) => {
-            const upstream = new WebSocket(targetUrl + request.url);
+            const upstream = new WebSocket(proxy.targetUrl + request.url);
             relayFrames(
                 'up',
                 client,
