@@ -19,7 +19,7 @@ const email = text('Email', { max: 254, required: false }).regex(
     /^([^\s@]+@[^\s@]+)?$/,
     'Enter an email address like name@company.com',
 );
-export const phone = text('Phone', { max: 40, required: false }).regex(
+const phone = text('Phone', { max: 40, required: false }).regex(
     /^([+(]*\d[\d\s()./+x#-]*)?$/,
     'Enter a phone number like +49 30 1234567',
 );
@@ -48,6 +48,7 @@ export const newAccount = accountDetails.extend({
 });
 
 export const accountChanges = accountDetails.extend({ active: z.boolean() }).partial();
+export const profileChanges = z.object({ phone, avatarId: id.nullable() }).partial();
 export const passwordReset = z.object({ password: newPassword });
 
 function isTimeZone(timeZone) {
