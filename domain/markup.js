@@ -11,7 +11,6 @@ linkify.add('www.', {
 const CODE = /```\n?([^]+?)\n?```|`([^`\n]+)`/g;
 // Letters and digits of scripts that put spaces between words, so 2*3*4 and a_b_c stay as typed.
 const WORD = '0-9A-Za-z\\u00c0-\\u0dff\\u1e00-\\u1fff';
-const IN_WORD = new RegExp(`[${WORD}]`);
 const pairOf = (sign, count) => {
     const marker = sign.repeat(count);
     const edge = `[^\\s${sign}]`;
@@ -77,17 +76,10 @@ function markLinks(canvas) {
 
 const blank = (signs) => ' '.repeat(signs.length);
 
-function markMentions(canvas, names) {
-    for (const name of [...names].sort((a, b) => b.length - a.length)) {
-        const tag = `@${name}`;
-        let at = -1;
-        while ((at = canvas.unclaimed.indexOf(tag, at + 1)) >= 0) {
-            const end = at + tag.length;
-            const around = (canvas.unclaimed[at - 1] ?? '') + (canvas.unclaimed[end] ?? '');
-            if (IN_WORD.test(around)) continue;
-            canvas.paint(at, end, { mention: name });
-            canvas.claim(at, end);
-        }
+function markMentions(canvas, mentions) {
+    for (const { start, end, userId } of mentions) {
+        canvas.paint(start, end, { mention: userId });
+        canvas.claim(start, end);
     }
 }
 
@@ -106,13 +98,13 @@ const KEYS = ['bold', 'italic', 'code', 'href', 'mention'];
 
 /**
  * A message as runs of `{text, bold?, italic?, code?, href?, mention?}`. A link always shows its own
- * address, and only "@" before one of `names` is a mention. Everything else stays as typed.
+ * address, and `mentions` are the `{start, end, userId}` to mark. Everything else stays as typed.
  */
-export function parseMarkup(text, names = []) {
+export function parseMarkup(text, mentions = []) {
     const canvas = createCanvas(text);
     markCode(canvas);
     markLinks(canvas);
-    markMentions(canvas, names);
+    markMentions(canvas, mentions);
     markEmphasis(canvas);
 
     const runs = [];

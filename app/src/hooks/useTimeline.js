@@ -1,0 +1,92 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { isUnread } from '../../../domain/chat.js';
+import { toast } from '../components/ui/toast.js';
+import { useChat } from './useChat.js';
+import { useOnline, useWorkspace } from './useWorkspace.js';
+
+const NOTHING = { messages: [], hasOlder: false, hasNewer: false };
+// On a slow link, what is saved shows after this long.
+const PATIENCE_MS = 1200;
+const A_SCREENFUL = 20;
+
+/**
+ * A conversation's window of messages, and the `place` where its list starts: `{visit, messageId,
+ * isUnread}`, with no `messageId` for the end. Each visit is a fresh list, so a window that was
+ * replaced is never scrolled through.
+ */
+export function useTimeline(conversationId, firstMessageId) {
+    const { chat, userId } = useWorkspace();
+    const timeline = useChat(({ timelines }) => timelines[conversationId]) ?? NOTHING;
+    const [state, setState] = useState({ place: null, loading: true, failure: null });
+    const visits = useRef(0);
+    const startAt = useRef(firstMessageId);
+
+    const moves = useMemo(() => {
+        const update = (visit, change) =>
+            visit === visits.current && setState((old) => ({ ...old, ...change(old) }));
+        const cached = () => chat.getState().timelines[conversationId]?.messages ?? [];
+        const conversation = () => chat.getState().conversations[conversationId];
+
+        function arrive(visit, message, { isUnread: unread = false, keepSame = false } = {}) {
+            update(visit, ({ place, unreadId }) => ({
+                unreadId: unread && message ? message.id : unreadId,
+                place:
+                    keepSame && place?.visit === visit && place.messageId === message?.id
+                        ? place
+                        : { visit, messageId: message?.id, isUnread: unread },
+            }));
+        }
+
+        async function showUnread() {
+            const visit = (visits.current += 1);
+            const { unreadCount, readSeq } = conversation() ?? {};
+            const settle = (message) => arrive(visit, message, { isUnread: true, keepSame: true });
+            const settleOnCache = () =>
+                settle(unreadCount ? cached().find((it) => isUnread(it, userId, readSeq)) : null);
+
+            if (!unreadCount && cached().length >= A_SCREENFUL) settleOnCache();
+            const timer = setTimeout(settleOnCache, PATIENCE_MS);
+            let failure = null;
+            try {
+                settle(await chat.showUnread(conversationId));
+            } catch (error) {
+                failure = error;
+                settleOnCache();
+            }
+            clearTimeout(timer);
+            update(visit, () => ({ loading: false, failure }));
+        }
+
+        async function show(load) {
+            const visit = (visits.current += 1);
+            arrive(visit, await load());
+            update(visit, () => ({ loading: false, failure: null }));
+        }
+
+        return {
+            showUnread,
+            showMessage: (id) => show(() => chat.showMessage(conversationId, id)),
+            showLatest: () => show(() => chat.showLatest(conversationId).then(nowhere, nowhere)),
+        };
+    }, [chat, conversationId, userId]);
+
+    useEffect(() => {
+        const close = chat.open(conversationId);
+        if (!startAt.current) moves.showUnread();
+        else
+            moves.showMessage(startAt.current).catch((error) => {
+                toast.error(error);
+                moves.showUnread();
+            });
+        return close;
+    }, [chat, conversationId, moves]);
+
+    const online = useOnline();
+    const isStranded = Boolean(state.failure) && !timeline.messages.length;
+    const retry = useCallback(() => isStranded && moves.showUnread(), [isStranded, moves]);
+    useEffect(() => void (online && retry()), [online, retry]);
+
+    return { ...timeline, ...state, ...moves };
+}
+
+const nowhere = () => null;

@@ -1,0 +1,9 @@
+/** At a desk Enter sends and Shift+Enter starts a new line, but not while an IME picks a word. */
+export const isSendKey = ({ key, shiftKey, isComposing, keyCode }) =>
+    key === 'Enter' &&
+    !shiftKey &&
+    !isComposing &&
+    keyCode !== 229 &&
+    !matchMedia('(pointer: coarse)').matches;
+
+export const GROWING_INPUT = { rows: 1, style: { fieldSizing: 'content' } };
