@@ -27,15 +27,16 @@ function memoryFiles(stored) {
 const describe = (bytes) => ({ uri: 'picked:', bytes, sizeBytes: bytes.length });
 
 function nodeWire(stored) {
-    async function request({ method, url, headers, slice, into, onProgress, signal }) {
+    async function request({ method, url, headers, slice, into, onProgress, signal, ...faults }) {
         const body = slice && stored.get(slice.path).subarray(slice.start, slice.end);
+        const length = body && { 'content-length': body.length };
         try {
-            const reply = await new Promise((resolve, reject) =>
-                http
-                    .request(url, { method, headers, signal, agent: false }, resolve)
-                    .on('error', reject)
-                    .end(body, () => body && onProgress(body.length)),
-            );
+            const reply = await new Promise((resolve, reject) => {
+                const options = { method, headers: { ...headers, ...length }, signal, agent: false };
+                const sending = http.request(url, options, resolve).on('error', reject);
+                if (faults.stallAfterBytes) sending.write(body.subarray(0, faults.stallAfterBytes));
+                else sending.end(body, () => body && onProgress(body.length));
+            });
             const bytes = Buffer.concat(await reply.toArray());
             const isStored = into && reply.statusCode === 200;
             if (isStored) stored.set(into, bytes);
