@@ -1,12 +1,19 @@
 const UNCOMPILED = ['(jest-)?react-native[^/]*', '@react-n[^/]*', '@shopify', '@dr\\.pogodin'];
 const ES_MODULES_ONLY = ['standard-navigation', '@noble'];
 
-module.exports = {
+const project = (platform, tests) => ({
+    displayName: platform,
     preset: '@react-native/jest-preset',
-    testMatch: ['<rootDir>/test/native/**/*.test.js'],
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    roots: ['<rootDir>/src', '<rootDir>/test/native'],
+    testMatch: [`<rootDir>/test/native/${tests}/*.test.js`],
     resolver: 'react-native-reanimated/jest/resolver.js',
     transformIgnorePatterns: [
         `node_modules/(?!(${[...UNCOMPILED, ...ES_MODULES_ONLY].join('|')})/)`,
     ],
+});
+
+module.exports = {
+    projects: [project('ios', '**'), project('android', 'bothPlatforms')],
     testTimeout: 120_000,
 };
