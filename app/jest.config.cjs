@@ -8,6 +8,8 @@ const project = (platform, tests) => ({
     roots: ['<rootDir>/src', '<rootDir>/test/native'],
     testMatch: [`<rootDir>/test/native/${tests}/*.test.js`],
     resolver: 'react-native-reanimated/jest/resolver.js',
+    // Metro takes its source, and Babel cannot read the compiled copy that Jest would take.
+    moduleNameMapper: { '^react-native-camera-kit$': 'react-native-camera-kit/src/index.ts' },
     transformIgnorePatterns: [
         `node_modules/(?!(${[...UNCOMPILED, ...ES_MODULES_ONLY].join('|')})/)`,
     ],

@@ -50,7 +50,7 @@ export function createCopies(workspace) {
     }
 
     async function change(copies, changes) {
-        for (const copy of copies) byId.set(copy.id, { ...copy, ...changes });
+        for (const { id } of copies) byId.has(id) && byId.set(id, { ...byId.get(id), ...changes });
         publish();
         for (const { id } of copies) await ledger.change(id, changes);
     }

@@ -1,4 +1,4 @@
-import { native } from '../support/nativeModules.js';
+import { answerPermission, native } from '../support/nativeModules.js';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import http from 'node:http';
@@ -175,22 +175,17 @@ describe('the wire', () => {
 
 describe('permissions', () => {
     test('an approximate location is enough', async () => {
-        RNPermissions.requestMultiple.mockImplementationOnce(async (names) =>
-            Object.fromEntries(names.map((name) => [name, /FINE/.test(name) ? 'denied' : 'granted'])),
-        );
+        answerPermission.mockImplementation((name) => (/FINE/.test(name) ? 'denied' : 'granted'));
         expect(await permissions.request('location')).toBe(true);
-        expect(RNPermissions.requestMultiple).toHaveBeenCalledWith(
-            Platform.select({
-                android: ['android.permission.ACCESS_FINE_LOCATION', 'android.permission.ACCESS_COARSE_LOCATION'],
-                ios: ['ios.permission.LOCATION_WHEN_IN_USE'],
-            }),
+        expect(answerPermission.mock.calls.map(([name]) => name.split('.').pop())).toEqual(
+            Platform.select({ android: ['ACCESS_FINE_LOCATION', 'ACCESS_COARSE_LOCATION'], ios: ['LOCATION_WHEN_IN_USE'] }),
         );
     });
 
     test.each(['denied', 'blocked', 'unavailable'])('%s is a refusal, and checking never prompts', async (status) => {
-        RNPermissions.checkMultiple.mockImplementationOnce(async ([name]) => ({ [name]: status }));
+        answerPermission.mockReturnValueOnce(status);
         expect(await permissions.check('camera')).toBe(false);
-        expect(RNPermissions.requestMultiple).not.toHaveBeenCalled();
+        expect(answerPermission.mock.calls).toEqual([[`${Platform.OS}.permission.CAMERA`, 'check']]);
     });
 
     test('notifications are asked for, and the settings open', async () => {

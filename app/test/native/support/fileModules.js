@@ -81,6 +81,7 @@ const ReactNativeBlobUtil = {
     enableProgressReport() {},
     enableUploadProgressReport() {},
     fetchBlob: jest.fn(fetchBlob),
+    fetchBlobForm() {},
     cancelRequest: (taskId) => requests.get(taskId).destroy(),
     stat: (file, done) => done(null, { size: String(fs.statSync(file).size) }),
     slice: async (file, to, start, end) => fs.writeFileSync(to, part(file, start, end)),

@@ -31,15 +31,18 @@ const RNKeychainManager = {
     resetGenericPasswordForOptions: async ({ service }) => keychain.delete(service) || true,
 };
 
-const everyOne = (status) => jest.fn(async (names) => Object.fromEntries(names.map((name) => [name, status])));
-const notifications = () => jest.fn(async () => ({ status: 'granted', settings: {} }));
+/** What the user has answered: `answerPermission(name, 'check' | 'request')` gives a status. */
+export const answerPermission = jest.fn(() => 'granted');
+const answerEach = (how) => async (names) =>
+    Object.fromEntries(names.map((name) => [name, answerPermission(name, how)]));
+const answerNotifications = (how) => async () => ({ status: answerPermission('notifications', how), settings: {} });
 const RNPermissions = {
-    check: jest.fn(async () => 'granted'),
-    request: jest.fn(async () => 'granted'),
-    checkMultiple: everyOne('granted'),
-    requestMultiple: everyOne('granted'),
-    checkNotifications: notifications(),
-    requestNotifications: notifications(),
+    check: async (name) => answerPermission(name, 'check'),
+    request: async (name) => answerPermission(name, 'request'),
+    checkMultiple: answerEach('check'),
+    requestMultiple: answerEach('request'),
+    checkNotifications: answerNotifications('check'),
+    requestNotifications: answerNotifications('request'),
     openSettings: jest.fn(async () => {}),
 };
 
