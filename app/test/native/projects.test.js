@@ -27,10 +27,12 @@ describe('Android', () => {
     const manifest = read('android/app/src/main/AndroidManifest.xml');
     const gradle = read('android/app/build.gradle');
 
-    test("every path in the Gradle files exists in this workspace", () => {
+    test('every path in the Gradle files exists in this workspace', () => {
         const [packagesDir] = matches(gradle, /packagesDir = file\("(.*)"\)/g);
         const files = [
-            ...matches(read('android/settings.gradle'), /includeBuild\(["'](.*?)["']/g).map((place) => inApp('android', place)),
+            ...matches(read('android/settings.gradle'), /includeBuild\(["'](.*?)["']/g).map(
+                (place) => inApp('android', place),
+            ),
             ...matches(gradle, /"\$packagesDir\/(.*?)"/g).map((place) =>
                 inApp('android/app', packagesDir, place.replace('%OS-BIN%', 'linux64-bin')),
             ),
@@ -42,9 +44,16 @@ describe('Android', () => {
 
     test('the manifest declares every permission that the app asks for or needs in a call', () => {
         const asked = matches(sources, /\b(?:ANDROID|PermissionsAndroid\.PERMISSIONS)\.([A-Z_]+)/g);
-        const forCalls = ['MODIFY_AUDIO_SETTINGS', 'BLUETOOTH_CONNECT', 'FOREGROUND_SERVICE_MICROPHONE', 'POST_NOTIFICATIONS'];
+        const forCalls = [
+            'MODIFY_AUDIO_SETTINGS',
+            'BLUETOOTH_CONNECT',
+            'FOREGROUND_SERVICE_MICROPHONE',
+            'POST_NOTIFICATIONS',
+        ];
         expect(asked).toContain('CAMERA');
-        expect(matches(manifest, /permission\.(\w+)" \/>/g)).toEqual(expect.arrayContaining([...asked, ...forCalls]));
+        expect(matches(manifest, /permission\.(\w+)" \/>/g)).toEqual(
+            expect.arrayContaining([...asked, ...forCalls]),
+        );
         expect(manifest).toContain('foregroundServiceType="microphone"');
     });
 
@@ -61,27 +70,39 @@ describe('Android', () => {
     test('links open the app, its data stays out of backups, and no release has the debug key', () => {
         expect(manifest).toContain(`android:scheme="${scheme}"`);
         expect(manifest).toContain('android:allowBackup="false"');
-        expect(read('android/app/src/main/java/com/employeeworkflow/MainActivity.kt')).toContain(`"${component}"`);
+        expect(read('android/app/src/main/java/com/employeeworkflow/MainActivity.kt')).toContain(
+            `"${component}"`,
+        );
         expect(matches(gradle, /signingConfigs\.(\w+)/g)).toEqual(['debug', 'release']);
     });
 });
 
 describe('iOS', () => {
     const plist = read('ios/EmployeeWorkflow/Info.plist');
-    const valueOf = (key) => matches(plist, new RegExp(`<key>${key}</key>\\s*(?:<array>\\s*)?<string>(.+)</string>`, 'g'))[0];
+    const valueOf = (key) =>
+        matches(
+            plist,
+            new RegExp(`<key>${key}</key>\\s*(?:<array>\\s*)?<string>(.+)</string>`, 'g'),
+        )[0];
 
     test('each permission that the app asks for is compiled in and has its reason', () => {
-        const inPascalCase = (name) => name.toLowerCase().replace(/(?:^|_)(\w)/g, (_, letter) => letter.toUpperCase());
+        const inPascalCase = (name) =>
+            name.toLowerCase().replace(/(?:^|_)(\w)/g, (_, letter) => letter.toUpperCase());
         const asked = matches(sources, /\bIOS\.([A-Z_]+)/g).map(inPascalCase);
         const [compiled] = matches(read('ios/Podfile'), /^setup_permissions\((.*)\)/gm);
         expect(matches(compiled, /'(\w+)'/g).sort()).toEqual([...asked, 'Notifications'].sort());
         for (const name of [...asked, 'PhotoLibrary', 'PhotoLibraryAdd']) {
-            expect([name, valueOf(`NS${name}UsageDescription`)]).toEqual([name, expect.any(String)]);
+            expect([name, valueOf(`NS${name}UsageDescription`)]).toEqual([
+                name,
+                expect.any(String),
+            ]);
         }
     });
 
     test('links, the icon font, background audio and the light appearance are declared', () => {
-        expect(['CFBundleURLSchemes', 'UIBackgroundModes', 'UIUserInterfaceStyle'].map(valueOf)).toEqual([scheme, 'audio', 'Light']);
+        expect(
+            ['CFBundleURLSchemes', 'UIBackgroundModes', 'UIUserInterfaceStyle'].map(valueOf),
+        ).toEqual([scheme, 'audio', 'Light']);
         const fonts = '../node_modules/@react-native-vector-icons/material-design-icons/fonts';
         expect(readdirSync(inApp(fonts))).toEqual([valueOf('UIAppFonts')]);
         const delegate = read('ios/EmployeeWorkflow/AppDelegate.swift');
@@ -90,7 +111,9 @@ describe('iOS', () => {
     });
 
     test("Xcode's build phase puts the PDF viewer into the app", () => {
-        expect(read('ios/EmployeeWorkflow.xcodeproj/project.pbxproj')).toContain('$SRCROOT/build-pdf-viewer.sh');
+        expect(read('ios/EmployeeWorkflow.xcodeproj/project.pbxproj')).toContain(
+            '$SRCROOT/build-pdf-viewer.sh',
+        );
         const built = mkdtempSync(path.join(tmpdir(), 'xcode-'));
         const env = {
             PATH: process.env.PATH,
@@ -103,6 +126,14 @@ describe('iOS', () => {
         execFileSync('bash', [inApp('ios/build-pdf-viewer.sh')], { env });
         const files = readdirSync(path.join(built, 'Employee Workflow.app/pdf-viewer'));
         rmSync(built, { recursive: true });
-        expect(files).toEqual(expect.arrayContaining(['index.html', 'viewer.js', 'pdfjsWorker.js', 'cmaps', 'standard_fonts']));
+        expect(files).toEqual(
+            expect.arrayContaining([
+                'index.html',
+                'viewer.js',
+                'pdfjsWorker.js',
+                'cmaps',
+                'standard_fonts',
+            ]),
+        );
     });
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { eventually } from '../../../../server/test/support/eventually.js';
 import { startTestServer } from '../../../../server/test/support/server.js';
 import { startPhone } from '../../support/phone.js';
 
@@ -20,7 +21,16 @@ async function start(t) {
         person,
         phone,
         open: (file) =>
-            phone.workspace.downloads.obtain({ fileId: file.id, version: file.version, variant: 'content', file }),
+            phone.workspace.downloads.obtain({
+                fileId: file.id,
+                version: file.version,
+                variant: 'content',
+                file,
+            }),
+        async keep(file) {
+            await phone.workspace.documents.kept.add(file);
+            await eventually(() => phone.workspace.downloads.getState().kept[file.id] === 1);
+        },
         stored: () => Object.values(phone.platform.localFiles.dump()).map(String).sort(),
     };
 }
@@ -29,7 +39,10 @@ test('D2: a saved file has the same bytes and name, and is fetched once', async 
     const { person, phone } = await start(t);
     for (const name of ['Q1 #2, 50% + tax.bin', 'Báo cáo 报告.bin']) {
         const file = await person.addFile(name, `inside ${name}`);
-        await Promise.all([phone.workspace.downloads.save(file), phone.workspace.downloads.share(file)]);
+        await Promise.all([
+            phone.workspace.downloads.save(file),
+            phone.workspace.downloads.share(file),
+        ]);
         const bytes = Buffer.from(`inside ${name}`);
         assert.deepEqual(phone.platform.exported.splice(0), [
             { how: 'save', name, bytes },
@@ -42,7 +55,10 @@ test('D2: a saved file has the same bytes and name, and is fetched once', async 
 test('a file that was opened opens offline after a restart, and an old version stays apart', async (t) => {
     const { person, phone, open } = await start(t);
     const { id } = await person.addFile('Rules.bin', 'one');
-    await person.post(`/files/${id}/versions`, { uploadId: await person.upload('two'), baseVersion: 1 });
+    await person.post(`/files/${id}/versions`, {
+        uploadId: await person.upload('two'),
+        baseVersion: 1,
+    });
     await open(await phone.workspace.downloads.describe(id));
     await open(await phone.workspace.downloads.describe(id, 1));
     await phone.restart(() => phone.setOnline(false));
@@ -60,12 +76,15 @@ test('neither a captive portal nor damaged bytes are stored as the file', async 
     await assert.rejects(open({ ...file, sha256: '0'.repeat(64) }), { code: 'DAMAGED' });
     phone.proxy.fault = () => ({ reply: { status: 200, body: '<h1>Hotel</h1>' } });
     await assert.rejects(open(file), { code: 'OFFLINE' });
-    await assert.rejects(phone.workspace.downloads.obtain({ fileId: file.id, variant: 'thumbnail' }), { code: 'OFFLINE' });
+    await assert.rejects(
+        phone.workspace.downloads.obtain({ fileId: file.id, variant: 'thumbnail' }),
+        { code: 'OFFLINE' },
+    );
     assert.deepEqual(stored(), []);
 });
 
 test('the store evicts what was used longest ago, and never what is kept', async (t) => {
-    const { person, phone, open, stored } = await start(t);
+    const { person, phone, open, keep, stored } = await start(t);
     const { downloads } = phone.workspace;
     const { device, localFiles } = phone.platform;
     let now = Date.now();
@@ -74,7 +93,7 @@ test('the store evicts what was used longest ago, and never what is kept', async
     const [kept, a, b, c, d] = await Promise.all(
         ['kept', 'a', 'b', 'c', 'd'].map((name) => person.addFile(`${name}.bin`, name)),
     );
-    await downloads.keep(kept);
+    await keep(kept);
     for (const file of [a, b, c, a, d]) await open(file);
 
     assert.deepEqual(stored(), ['a', 'c', 'd', 'kept']);
@@ -85,13 +104,15 @@ test('the store evicts what was used longest ago, and never what is kept', async
 });
 
 test('keeping a new version replaces the old one', async (t) => {
-    const { person, phone, stored } = await start(t);
+    const { person, phone, keep, stored } = await start(t);
     const { downloads } = phone.workspace;
     const first = await person.addFile('Rules.bin', 'one');
-    await downloads.keep(first);
+    await keep(first);
     const uploadId = await person.upload('two');
-    await downloads.keep(await person.post(`/files/${first.id}/versions`, { uploadId, baseVersion: 1 }));
-    assert.deepEqual([stored(), downloads.getState().kept], [['two'], { [first.id]: 2 }]);
+    await person.post(`/files/${first.id}/versions`, { uploadId, baseVersion: 1 });
+    await eventually(() =>
+        assert.deepEqual([stored(), downloads.getState().kept], [['two'], { [first.id]: 2 }]),
+    );
 });
 
 test('a copy goes once the server says that its file is out of reach', async (t) => {
@@ -104,9 +125,9 @@ test('a copy goes once the server says that its file is out of reach', async (t)
 });
 
 test('C10: signing out erases downloads, kept copies and queued uploads', async (t) => {
-    const { person, phone, open, stored } = await start(t);
+    const { person, phone, open, keep, stored } = await start(t);
     await open(await person.addFile('Opened.bin', 'opened'));
-    await phone.workspace.downloads.keep(await person.addFile('Kept.bin', 'kept'));
+    await keep(await person.addFile('Kept.bin', 'kept'));
     phone.setOnline(false);
     const options = { tag: 'document', target: { purpose: 'document' }, meta: {} };
     await phone.workspace.transfers.add(phone.platform.pick('Queued.bin', 'queued'), options);

@@ -102,8 +102,19 @@ test('work queued offline goes in order on reconnecting, empty files included', 
     phone.workspace.transfers.define('test', { onDone: ({ file }) => arrived.push(file.name) });
     phone.setOnline(false);
     const options = { tag: 'test', target: { purpose: 'chat' } };
-    await Promise.all([add('1.txt', 'x'.repeat(MB), options), add('2.txt', '', options), add('3.txt', 'y', options)]);
-    assert.deepEqual(queue().map(({ name, failure }) => [name, failure]), [['1.txt', null], ['2.txt', null], ['3.txt', null]]);
+    await Promise.all([
+        add('1.txt', 'x'.repeat(MB), options),
+        add('2.txt', '', options),
+        add('3.txt', 'y', options),
+    ]);
+    assert.deepEqual(
+        queue().map(({ name, failure }) => [name, failure]),
+        [
+            ['1.txt', null],
+            ['2.txt', null],
+            ['3.txt', null],
+        ],
+    );
 
     phone.setOnline(true);
     await drained();
@@ -131,7 +142,9 @@ test("a captive portal's page is not taken for the server's answer", async (t) =
     const { person, phone, add, drained } = await start(t);
     let answered = 0;
     phone.proxy.fault = ({ url }) =>
-        url?.startsWith('/uploads') && answered++ < 2 ? { reply: { status: 200, body: '<h1>Hotel</h1>' } } : undefined;
+        url?.startsWith('/uploads') && answered++ < 2
+            ? { reply: { status: 200, body: '<h1>Hotel</h1>' } }
+            : undefined;
     await add('Through.txt', 'at last');
     await drained();
     assert.equal((await person.list('/files'))[0].sha256, sha256('at last'));
@@ -177,7 +190,10 @@ test('a file over 50 MB is refused at once, even if its picker understated it', 
             message: '"Film.mp4" is over the limit of 50 MB for one file',
         });
     }
-    assert.deepEqual([queue(), phone.platform.localFiles.dump(), count('POST /uploads')], [[], {}, 0]);
+    assert.deepEqual(
+        [queue(), phone.platform.localFiles.dump(), count('POST /uploads')],
+        [[], {}, 0],
+    );
 });
 
 test('cancelling stops the upload and frees its copy', async (t) => {
@@ -190,7 +206,10 @@ test('cancelling stops the upload and frees its copy', async (t) => {
     await add('Right.txt', 'fine');
     await drained();
 
-    assert.deepEqual((await person.list('/files')).map(({ name }) => name), ['Right.txt']);
+    assert.deepEqual(
+        (await person.list('/files')).map(({ name }) => name),
+        ['Right.txt'],
+    );
     assert.equal(path in phone.platform.localFiles.dump(), false);
 });
 
@@ -205,12 +224,18 @@ test('two tabs that share the queue make each file once', async (t) => {
     phone.setOnline(true);
     await drained();
     await eventually(() => otherTab.getState().workspace.transfers.getState().items.length === 0);
-    assert.deepEqual((await person.list('/files')).map(({ name }) => name), ['a.bin', 'b.bin', 'c.bin']);
+    assert.deepEqual(
+        (await person.list('/files')).map(({ name }) => name),
+        ['a.bin', 'b.bin', 'c.bin'],
+    );
 });
 
 test('an upload that is not queued fails at once offline, and leaves nothing behind', async (t) => {
     const { phone } = await start(t);
-    const upload = () => phone.workspace.transfers.uploadNow(phone.platform.pick('a.txt', 'abc'), { bytesOnly: true });
+    const upload = () =>
+        phone.workspace.transfers.uploadNow(phone.platform.pick('a.txt', 'abc'), {
+            bytesOnly: true,
+        });
     assert.equal((await upload()).sha256, sha256('abc'));
     phone.setOnline(false);
     await assert.rejects(upload(), { message: "You're offline" });

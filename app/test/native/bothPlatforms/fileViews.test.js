@@ -14,7 +14,9 @@ describe('the viewfinder', () => {
         // The size that comes with a capture is not that of the upright photo.
         const uri = leaveInCache('ckcap.jpg', 'original');
         native.RNCameraKitModule.capture.mockResolvedValue({ uri, width: 390, height: 600 });
-        native.RNCImageEditor.cropImage.mockClear().mockResolvedValue({ uri: leaveInCache('cropped.jpg', 'scaled') });
+        native.RNCImageEditor.cropImage
+            .mockClear()
+            .mockResolvedValue({ uri: leaveInCache('cropped.jpg', 'scaled') });
         jest.spyOn(Image, 'getSize').mockResolvedValue(photoSize);
         const ref = createRef();
         render(<Viewfinder ref={ref} facing="front" onReady={() => {}} />);
@@ -49,7 +51,7 @@ describe('the PDF frame', () => {
                 ios: 'file:///Apps/Employee%20Workflow.app/pdf-viewer/index.html',
             }),
         );
-        expect(props().onShouldStartLoadWithRequest(({ url: props().source.uri }))).toBe(true);
+        expect(props().onShouldStartLoadWithRequest({ url: props().source.uri })).toBe(true);
         expect(props().onShouldStartLoadWithRequest({ url: 'https://example.com/' })).toBe(false);
     });
 
@@ -58,6 +60,9 @@ describe('the PDF frame', () => {
         render(<PdfFrame onMessage={onMessage} />);
         props().onMessage({ nativeEvent: { data: '{"type":"ready"}' } });
         for (let deaths = 0; deaths < 3; deaths += 1) act(() => props().onRenderProcessGone());
-        expect(onMessage.mock.calls).toEqual([[{ type: 'ready' }], [{ type: 'failed', problem: 'tooComplex' }]]);
+        expect(onMessage.mock.calls).toEqual([
+            [{ type: 'ready' }],
+            [{ type: 'failed', problem: 'tooComplex' }],
+        ]);
     });
 });

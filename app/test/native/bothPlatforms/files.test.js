@@ -12,7 +12,8 @@ const { RNDocumentPicker, ImagePicker, RNShare, RNPermissions } = native;
 const CANCELLED = Object.assign(new Error('user canceled'), { code: 'OPERATION_CANCELED' });
 
 const contentAt = (uri) => readFileSync(fileURLToPath(uri), 'utf8');
-const store = (path, content) => localFiles.copyIn({ uri: leaveInCache('50% #1.txt', content) }, path);
+const store = (path, content) =>
+    localFiles.copyIn({ uri: leaveInCache('50% #1.txt', content) }, path);
 
 afterEach(async () => {
     jest.clearAllMocks();
@@ -26,14 +27,20 @@ describe('local files', () => {
         expect(await localFiles.readBase64('me/a.bin', 1, 3)).toBe(btoa('bc'));
         expect(await localFiles.sha256('me/a.bin')).toMatch(/^ba7816bf8f01cfea/);
         expect(contentAt((await localFiles.lendUri('me/a.bin')).uri)).toBe('abc');
-        expect(native.ReactNativeFs.mkdir).toHaveBeenCalledWith(`${folders.DocumentDirectoryPath}/files/me`, {
-            NSURLIsExcludedFromBackupKey: true,
-        });
+        expect(native.ReactNativeFs.mkdir).toHaveBeenCalledWith(
+            `${folders.DocumentDirectoryPath}/files/me`,
+            {
+                NSURLIsExcludedFromBackupKey: true,
+            },
+        );
     });
 
     test('hold text in any script, and a drawing made in the app', async () => {
         const text = 'Báo cáo 报告 🙂';
-        await localFiles.copyIn(await localFiles.fromBase64(Buffer.from(text).toString('base64')), 'me/a.bin');
+        await localFiles.copyIn(
+            await localFiles.fromBase64(Buffer.from(text).toString('base64')),
+            'me/a.bin',
+        );
         expect(await localFiles.readText('me/a.bin')).toBe(text);
     });
 
@@ -49,13 +56,20 @@ describe('local files', () => {
 });
 
 describe('the file picker', () => {
-    const chosen = { uri: 'content://documents/7', name: 'Q1 #2, 50%.pdf', type: 'application/pdf', size: null };
+    const chosen = {
+        uri: 'content://documents/7',
+        name: 'Q1 #2, 50%.pdf',
+        type: 'application/pdf',
+        size: null,
+    };
 
     test('gives a local copy under the chosen name, with its true size', async () => {
         RNDocumentPicker.pick.mockResolvedValue([chosen]);
-        RNDocumentPicker.keepLocalCopy.mockImplementation(async ({ files: [{ uri, fileName }] }) => [
-            { status: 'success', sourceUri: uri, localUri: leaveInCache(fileName, '%PDF') },
-        ]);
+        RNDocumentPicker.keepLocalCopy.mockImplementation(
+            async ({ files: [{ uri, fileName }] }) => [
+                { status: 'success', sourceUri: uri, localUri: leaveInCache(fileName, '%PDF') },
+            ],
+        );
         const [picked] = await pickers.files({ multiple: true });
         expect(RNDocumentPicker.pick.mock.calls[0][0].allowMultiSelection).toBe(true);
         expect(picked).toMatchObject({ name: chosen.name, mime: 'application/pdf', sizeBytes: 4 });
@@ -64,7 +78,9 @@ describe('the file picker', () => {
 
     test('gives nothing when cancelled, and reports a copy that failed', async () => {
         RNDocumentPicker.pick.mockRejectedValueOnce(CANCELLED).mockResolvedValueOnce([chosen]);
-        RNDocumentPicker.keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
+        RNDocumentPicker.keepLocalCopy.mockResolvedValue([
+            { status: 'error', copyError: 'ENOSPC' },
+        ]);
         expect(await pickers.files({})).toEqual([]);
         await expect(pickers.files({})).rejects.toThrow('"Q1 #2, 50%.pdf" could not be read');
     });
@@ -77,20 +93,36 @@ describe('the file picker', () => {
 });
 
 describe('the gallery', () => {
-    const answer = (response) => ImagePicker.launchImageLibrary.mockImplementationOnce((_options, done) => done(response));
-    const asset = (fileName) => ({ uri: leaveInCache(fileName, 'jpeg'), fileName, type: 'image/jpeg' });
+    const answer = (response) =>
+        ImagePicker.launchImageLibrary.mockImplementationOnce((_options, done) => done(response));
+    const asset = (fileName) => ({
+        uri: leaveInCache(fileName, 'jpeg'),
+        fileName,
+        type: 'image/jpeg',
+    });
 
     test('scales on request, and names what iOS leaves nameless', async () => {
         answer({ assets: [asset('IMG_1.jpg'), asset('0B5C7E1A-3F2D-4C6B-9A8E-1D2F3A4B5C6D.jpg')] });
         const picked = await pickers.photos({ multiple: true, scaleDown: true });
-        expect(ImagePicker.launchImageLibrary.mock.calls[0][0]).toMatchObject({ maxWidth: 2048, maxHeight: 2048, selectionLimit: 30 });
-        expect(picked.map(({ name }) => name)).toEqual(['IMG_1.jpg', expect.stringMatching(/^Photo .* \(2\)\.jpg$/)]);
+        expect(ImagePicker.launchImageLibrary.mock.calls[0][0]).toMatchObject({
+            maxWidth: 2048,
+            maxHeight: 2048,
+            selectionLimit: 30,
+        });
+        expect(picked.map(({ name }) => name)).toEqual([
+            'IMG_1.jpg',
+            expect.stringMatching(/^Photo .* \(2\)\.jpg$/),
+        ]);
     });
 
     test('otherwise asks for the original, and tells cancelling from failing', async () => {
         answer({ didCancel: true });
         expect(await pickers.photos({})).toEqual([]);
-        expect(ImagePicker.launchImageLibrary.mock.calls[0][0]).toMatchObject({ maxWidth: 0, quality: 1, selectionLimit: 1 });
+        expect(ImagePicker.launchImageLibrary.mock.calls[0][0]).toMatchObject({
+            maxWidth: 0,
+            quality: 1,
+            selectionLimit: 1,
+        });
         answer({ errorCode: 'others' });
         await expect(pickers.photos({})).rejects.toThrow('could not be opened');
     });
@@ -98,14 +130,24 @@ describe('the gallery', () => {
 
 describe('handing a file to the device', () => {
     const file = { name: 'Báo cáo #2, 50%.pdf', mime: 'application/pdf' };
-    const dialog = Platform.select({ android: RNDocumentPicker.saveDocument, ios: RNDocumentPicker.writeDocuments });
+    const dialog = Platform.select({
+        android: RNDocumentPicker.saveDocument,
+        ios: RNDocumentPicker.writeDocuments,
+    });
     const sharedUri = () => RNShare.open.mock.calls.map(([{ url, urls }]) => url ?? urls[0]).at(-1);
     beforeEach(() => store('me/a.bin', 'bytes'));
 
     test('saves it under its name, and tells cancelling from failing', async () => {
-        RNDocumentPicker.writeDocuments.mockResolvedValue([{ uri: 'content://saved', error: null }]);
+        RNDocumentPicker.writeDocuments.mockResolvedValue([
+            { uri: 'content://saved', error: null },
+        ]);
         expect(await exporter.save('me/a.bin', file)).toBe(true);
-        const [{ sourceUris: [uri], ...options }] = dialog.mock.calls[0];
+        const [
+            {
+                sourceUris: [uri],
+                ...options
+            },
+        ] = dialog.mock.calls[0];
         expect(options).toMatchObject({ fileName: file.name, mimeType: file.mime });
         expect([fileURLToPath(uri).split('/').pop(), contentAt(uri)]).toEqual([file.name, 'bytes']);
 
@@ -122,7 +164,9 @@ describe('handing a file to the device', () => {
     ])('shares it from the cache folder, whatever its name (%#)', async (name, safeName) => {
         RNShare.open.mockResolvedValue({ success: false, message: 'dismissed' });
         expect(await exporter.share('me/a.bin', { ...file, name })).toBe(false);
-        const [folder, , shared] = fileURLToPath(sharedUri()).replace(`${folders.CachesDirectoryPath}/`, '').split('/');
+        const [folder, , shared] = fileURLToPath(sharedUri())
+            .replace(`${folders.CachesDirectoryPath}/`, '')
+            .split('/');
         expect([folder, shared]).toEqual(['passing', safeName]);
     });
 });
@@ -148,9 +192,17 @@ describe('the wire', () => {
         answer = async (incoming, response) =>
             response.setHeader('upload-offset', 4).end(Buffer.concat(await incoming.toArray()));
         const onProgress = jest.fn();
-        const reply = await request({ method: 'PATCH', slice: { path: 'me/a.bin', start: 0, end: 4 }, onProgress });
+        const reply = await request({
+            method: 'PATCH',
+            slice: { path: 'me/a.bin', start: 0, end: 4 },
+            onProgress,
+        });
 
-        expect(reply).toMatchObject({ status: 200, text: '0123', headers: { 'upload-offset': '4' } });
+        expect(reply).toMatchObject({
+            status: 200,
+            text: '0123',
+            headers: { 'upload-offset': '4' },
+        });
         expect(onProgress).toHaveBeenCalledWith(4);
         expect(native.ReactNativeBlobUtil.fetchBlob.mock.calls[0][0].followRedirect).toBe(false);
         expect(filesOnPhone()).toEqual(before);
@@ -161,7 +213,10 @@ describe('the wire', () => {
         await request({ into: 'me/a.bin' });
         expect(await localFiles.readText('me/a.bin')).toBe('content');
         answer = (_incoming, response) => response.writeHead(404).end('{"error":"Không có"}');
-        expect(await request({ into: 'me/b.bin' })).toMatchObject({ status: 404, text: '{"error":"Không có"}' });
+        expect(await request({ into: 'me/b.bin' })).toMatchObject({
+            status: 404,
+            text: '{"error":"Không có"}',
+        });
     });
 
     test('reports a cut link and an abort alike', async () => {
@@ -169,7 +224,9 @@ describe('the wire', () => {
         await expect(request()).rejects.toMatchObject({ code: 'NETWORK' });
         const stopper = new AbortController();
         answer = () => stopper.abort();
-        await expect(request({ signal: stopper.signal })).rejects.toMatchObject({ code: 'NETWORK' });
+        await expect(request({ signal: stopper.signal })).rejects.toMatchObject({
+            code: 'NETWORK',
+        });
     });
 });
 
@@ -178,15 +235,23 @@ describe('permissions', () => {
         answerPermission.mockImplementation((name) => (/FINE/.test(name) ? 'denied' : 'granted'));
         expect(await permissions.request('location')).toBe(true);
         expect(answerPermission.mock.calls.map(([name]) => name.split('.').pop())).toEqual(
-            Platform.select({ android: ['ACCESS_FINE_LOCATION', 'ACCESS_COARSE_LOCATION'], ios: ['LOCATION_WHEN_IN_USE'] }),
+            Platform.select({
+                android: ['ACCESS_FINE_LOCATION', 'ACCESS_COARSE_LOCATION'],
+                ios: ['LOCATION_WHEN_IN_USE'],
+            }),
         );
     });
 
-    test.each(['denied', 'blocked', 'unavailable'])('%s is a refusal, and checking never prompts', async (status) => {
-        answerPermission.mockReturnValueOnce(status);
-        expect(await permissions.check('camera')).toBe(false);
-        expect(answerPermission.mock.calls).toEqual([[`${Platform.OS}.permission.CAMERA`, 'check']]);
-    });
+    test.each(['denied', 'blocked', 'unavailable'])(
+        '%s is a refusal, and checking never prompts',
+        async (status) => {
+            answerPermission.mockReturnValueOnce(status);
+            expect(await permissions.check('camera')).toBe(false);
+            expect(answerPermission.mock.calls).toEqual([
+                [`${Platform.OS}.permission.CAMERA`, 'check'],
+            ]);
+        },
+    );
 
     test('notifications are asked for, and the settings open', async () => {
         expect(await permissions.request('notifications')).toBe(true);

@@ -71,7 +71,9 @@ test('leaving and returning to the front are heard', () => {
 if (Platform.OS === 'android') {
     test('the latest taker of the back button gets it, until it lets go', () => {
         const pressed = [];
-        const releases = ['sheet', 'dialog'].map((name) => takeBackButton(() => pressed.push(name)));
+        const releases = ['sheet', 'dialog'].map((name) =>
+            takeBackButton(() => pressed.push(name)),
+        );
         for (const release of releases.reverse()) {
             DeviceEventEmitter.emit('hardwareBackPress');
             release();

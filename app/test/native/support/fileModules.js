@@ -58,7 +58,10 @@ function fetchBlob(options, taskId, method, url, headers, body, done) {
 
     async function receive(reply) {
         const bytes = Buffer.concat(await reply.toArray());
-        const named = Object.entries(reply.headers).map(([name, value]) => [capitalized(name), value]);
+        const named = Object.entries(reply.headers).map(([name, value]) => [
+            capitalized(name),
+            value,
+        ]);
         emit('State', { status: reply.statusCode, headers: Object.fromEntries(named) });
         emit('Progress', { written: String(bytes.length) });
         if (!options.path) return done(null, 'utf8', bytes.toString());
@@ -85,7 +88,8 @@ const ReactNativeBlobUtil = {
     cancelRequest: (taskId) => requests.get(taskId).destroy(),
     stat: (file, done) => done(null, { size: String(fs.statSync(file).size) }),
     slice: async (file, to, start, end) => fs.writeFileSync(to, part(file, start, end)),
-    hash: async (file, algorithm) => createHash(algorithm).update(fs.readFileSync(file)).digest('hex'),
+    hash: async (file, algorithm) =>
+        createHash(algorithm).update(fs.readFileSync(file)).digest('hex'),
 };
 
 export const fileModules = {

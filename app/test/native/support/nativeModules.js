@@ -7,14 +7,19 @@ import { fileModules } from './fileModules.js';
 const quiet = (members = {}) =>
     new Proxy(
         { getConstants: () => ({}), ...members },
-        { get: (module, name) => (name in module ? module[name] : (module[name] = jest.fn(async () => null))) },
+        {
+            get: (module, name) =>
+                name in module ? module[name] : (module[name] = jest.fn(async () => null)),
+        },
     );
 
 const databases = new Map();
 const database = (name) => databases.get(name) ?? databases.set(name, new Map()).get(name);
 const RNAsyncStorage = {
-    getValues: async (name, keys) => keys.map((key) => ({ key, value: database(name).get(key) ?? null })),
-    setValues: async (name, entries) => entries.map(({ key, value }) => database(name).set(key, value)),
+    getValues: async (name, keys) =>
+        keys.map((key) => ({ key, value: database(name).get(key) ?? null })),
+    setValues: async (name, entries) =>
+        entries.map(({ key, value }) => database(name).set(key, value)),
     removeValues: async (name, keys) => keys.forEach((key) => database(name).delete(key)),
     getKeys: async (name) => [...database(name).keys()],
     clearStorage: async (name) => database(name).clear(),
@@ -35,7 +40,10 @@ const RNKeychainManager = {
 export const answerPermission = jest.fn(() => 'granted');
 const answerEach = (how) => async (names) =>
     Object.fromEntries(names.map((name) => [name, answerPermission(name, how)]));
-const answerNotifications = (how) => async () => ({ status: answerPermission('notifications', how), settings: {} });
+const answerNotifications = (how) => async () => ({
+    status: answerPermission('notifications', how),
+    settings: {},
+});
 const RNPermissions = {
     check: async (name) => answerPermission(name, 'check'),
     request: async (name) => answerPermission(name, 'request'),
@@ -51,10 +59,17 @@ export const native = Object.assign(NativeModules, fileModules, {
     RNKeychainManager,
     RNPermissions,
     PlatformConstants: {
-        getConstants: () => ({ Version: 35, Model: 'Pixel 9', osVersion: '18.0', reactNativeVersion: { major: 0, minor: 86, patch: 0 } }),
+        getConstants: () => ({
+            Version: 35,
+            Model: 'Pixel 9',
+            osVersion: '18.0',
+            reactNativeVersion: { major: 0, minor: 86, patch: 0 },
+        }),
     },
     RNCConfigModule: { getConfig: () => ({ config: { SERVER_URL: 'https://work.example.com' } }) },
-    RNCNetInfo: quiet({ getCurrentState: async () => ({ type: 'wifi', isConnected: true, details: {} }) }),
+    RNCNetInfo: quiet({
+        getCurrentState: async () => ({ type: 'wifi', isConnected: true, details: {} }),
+    }),
     RNCClipboard: quiet(),
     RNCWebViewModule: quiet(),
     RNCGeolocation: quiet(),

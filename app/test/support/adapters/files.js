@@ -32,7 +32,12 @@ function nodeWire(stored) {
         const length = body && { 'content-length': body.length };
         try {
             const reply = await new Promise((resolve, reject) => {
-                const options = { method, headers: { ...headers, ...length }, signal, agent: false };
+                const options = {
+                    method,
+                    headers: { ...headers, ...length },
+                    signal,
+                    agent: false,
+                };
                 const sending = http.request(url, options, resolve).on('error', reject);
                 if (faults.stallAfterBytes) sending.write(body.subarray(0, faults.stallAfterBytes));
                 else sending.end(body, () => body && onProgress(body.length));
