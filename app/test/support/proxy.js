@@ -79,6 +79,8 @@ export async function startProxy(targetUrl) {
 
     return Object.assign(proxy, {
         url: `http://127.0.0.1:${server.address().port}`,
+        /** Sends a socket frame to the client, such as one that `fault` dropped earlier. */
+        sendDown: (text) => sockets.clients.forEach((client) => client.send(text)),
         cutLinks: () => links.forEach((link) => link.destroy()),
         stop() {
             server.close();

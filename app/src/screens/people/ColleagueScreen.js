@@ -7,20 +7,16 @@ import { Group } from '../../components/ui/Group.js';
 import { Page } from '../../components/ui/Page.js';
 import { Row } from '../../components/ui/Row.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useOpenDirectChat } from '../../hooks/useOpenDirectChat.js';
 import { useMe, usePerson } from '../../hooks/usePeople.js';
-import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { nameOf } from '../../utils/wording.js';
 
 export const ColleagueScreen = ({ navigation, route }) => {
-    const { chat } = useWorkspace();
     const me = useMe();
     const person = usePerson(route.params.id);
     const manager = usePerson(person?.managerId);
     const [openLink] = useAction((url) => Linking.openURL(url));
-    const [message, opening] = useAction(async () => {
-        const { id } = await chat.openDirect(person.id);
-        navigation.navigate('Conversation', { id });
-    });
+    const message = useOpenDirectChat();
     if (!person) return <MissingPerson />;
 
     const { phone, email } = person;
@@ -30,7 +26,7 @@ export const ColleagueScreen = ({ navigation, route }) => {
         <Page scroll title="Colleague">
             <ProfileTop person={person} />
             {person.active && person.id !== me.id && (
-                <ActionButton title="Message" icon="chat" busy={opening} onPress={message} />
+                <ActionButton title="Message" icon="chat" onPress={() => message(person.id)} />
             )}
             <Group title="Details">
                 <Row
