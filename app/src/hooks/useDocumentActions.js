@@ -17,7 +17,7 @@ import { useWorkspace } from './useWorkspace.js';
  * `onGo(location)` shows a location, and `onDone()` follows an action on several items.
  */
 export function useDocumentActions({ onGo, onDone }) {
-    const { documents, downloads } = useWorkspace();
+    const { connection, documents, downloads } = useWorkspace();
     const navigation = useNavigation();
     const [sheet, show] = useSheet();
 
@@ -37,8 +37,13 @@ export function useDocumentActions({ onGo, onDone }) {
     const actions = {
         sheet,
         show,
-        open: (item) =>
-            isFolder(item) ? onGo(item.id) : navigation.navigate('FileViewer', { id: item.id }),
+        /** `flowId` is that of a signing flow which waits for this person. */
+        open(item, flowId) {
+            if (isFolder(item)) onGo(item.id);
+            else if (flowId && connection.getState().online)
+                navigation.navigate('Sign', { id: flowId });
+            else navigation.navigate('FileViewer', { id: item.id });
+        },
         showInFolder: (item) => onGo(locationOf(item)),
         showMenu: (item, options) => show(ItemMenu, { item, actions, ...options }),
         showDetails: (item) =>

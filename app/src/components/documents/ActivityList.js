@@ -22,6 +22,7 @@ const DEEDS = {
     versionAdded: ({ version }) => `Uploaded version ${version}`,
     versionRestored: ({ version, details }) => `Restored version ${details.from} as ${version}`,
     renamed: ({ details }) => `Renamed it from “${details.from}” to “${details.to}”`,
+    copied: () => 'Made a copy',
     moved: () => 'Moved it',
     shared: ({ details }, people) =>
         `Shared it with ${grantee(details, people)} to ${details.role === 'editor' ? 'edit' : 'view'}`,
@@ -66,7 +67,6 @@ export const ActivityList = ({ item }) => (
 export const ConfirmationList = ({ item }) => (
     <DeedList
         url={`${routeOf(item)}/confirmations`}
-        keyExtractor={({ userId, version }) => `${userId}/${version}`}
         describe={(entry) =>
             DEEDS.confirmed(entry) + (entry.version < item.version ? ', an older one' : '')
         }

@@ -9,6 +9,7 @@ import { useListing } from '../../hooks/useListing.js';
 import { useItemSelection } from '../../hooks/useItemSelection.js';
 import { useUploadTrouble } from '../../hooks/useUploadTrouble.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
+import { isPlace } from '../../stores/documents/locations.js';
 import { Spinner } from '../common/Spinner.js';
 import { Type } from '../common/Type.js';
 import { DropZone } from '../files/DropZone.js';
@@ -23,6 +24,7 @@ import { emptyLook, NO_MATCHES } from './places.js';
 import { isSharedPlace, PlaceTabs, SharedPills } from './PlaceTabs.js';
 import { SearchFilters } from './SearchFilters.js';
 import { SelectionBar } from './SelectionBar.js';
+import { SignaturesDue } from './SignaturesDue.js';
 import { SortButton } from './SortButton.js';
 
 const LOST = {
@@ -56,9 +58,13 @@ export const DocumentBrowser = ({ location, onGo, isTab }) => {
     const shown = isSearching ? search.list : list;
     const scope = isSearching ? 'search' : location;
 
-    function go(to) {
+    function clearSearch() {
         setText('');
         setFilters({});
+    }
+
+    function go(to) {
+        clearSearch();
         onGo(to);
     }
 
@@ -69,7 +75,8 @@ export const DocumentBrowser = ({ location, onGo, isTab }) => {
 
     const above = trail.length ? trail[trail.length - 2]?.id : 'mine';
     const goUp = isTab && above ? () => go(above) : undefined;
-    const onBack = selection.chosen ? selection.end : goUp;
+    const endSearch = isSearching ? clearSearch : undefined;
+    const onBack = selection.chosen ? selection.end : (endSearch ?? goUp);
     useBackButton(onBack);
 
     const menu = {
@@ -115,6 +122,7 @@ export const DocumentBrowser = ({ location, onGo, isTab }) => {
                     )}
                     {location !== 'recent' && <SortButton />}
                 </View>
+                {isPlace(location) && <SignaturesDue />}
                 <PendingCard location={location} onRetry={trouble.retry} />
             </>
         ),
@@ -154,7 +162,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'space-between',
         minHeight: 44,
-        marginVertical: -10,
+        marginVertical: -8,
     },
     more: { padding: 16 },
 });

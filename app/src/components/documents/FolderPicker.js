@@ -4,31 +4,47 @@ import { useAction } from '../../hooks/useAction.js';
 import { useMe } from '../../hooks/usePeople.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
-import { PLACE_NAMES } from '../../stores/documents/locations.js';
+import { locationOf } from '../../stores/documents/locations.js';
 import { mayAdd } from '../../stores/documents/rights.js';
 import { colors, space } from '../../theme/index.js';
 import { ActionButton } from '../common/ActionButton.js';
 import { Type } from '../common/Type.js';
 import { Notice } from '../ui/Notice.js';
 import { Sheet } from '../ui/Sheet.js';
+import { trailTo } from './Breadcrumbs.js';
 import { FolderTree } from './FolderTree.js';
 import { NameSheet } from './NameSheet.js';
 
-const MY_FILES = { location: 'mine', name: PLACE_NAMES.mine };
+/** The tree opens where the items are, if this device knows the way there. */
+function startOf([item], listings) {
+    const location = locationOf(item) ?? 'mine';
+    const folder = listings.saved.get(location)?.folder;
+    const known = trailTo(location, folder);
+    const trail = known.length ? known : trailTo(item.place ?? 'mine');
+    const { id, name } = trail[trail.length - 1];
+    return { node: { location: id, name, folder }, path: trail.map((step) => step.id) };
+}
 
 /**
  * Asks where `items` should go. It closes once `onChoose({location, name})` resolves with anything
  * but false, and shows why if that fails.
  */
-export const FolderPicker = ({ title, action, items, onChoose, onClose }) => {
+export const FolderPicker = ({ title, action, items, isMove, onChoose, onClose }) => {
     const { documents } = useWorkspace();
     const me = useMe();
-    const [chosen, setChosen] = useState(MY_FILES);
+    const [start] = useState(() => startOf(items, documents.listings));
+    const [chosen, setChosen] = useState(start.node);
     const [failure, setFailure] = useState(null);
     const [sheet, show] = useSheet();
 
     const takes = (kind) => mayAdd(kind, chosen.location, chosen.folder, me);
-    const takesAll = items.every(({ kind = 'file' }) => takes(kind));
+    let obstacle = null;
+    if (!items.every(({ kind }) => takes(kind)))
+        obstacle = chosen.folder
+            ? 'You can only view this folder.'
+            : `Choose a folder in ${chosen.name}.`;
+    if (isMove && items.every((item) => locationOf(item) === chosen.location))
+        obstacle = 'This is where it is now. Choose another folder.';
 
     function choose(node) {
         setChosen(node);
@@ -60,17 +76,15 @@ export const FolderPicker = ({ title, action, items, onChoose, onClose }) => {
                     <FolderTree
                         chosen={chosen}
                         onChoose={choose}
-                        openPlace={items[0].place ?? 'mine'}
+                        openAtFirst={start.path}
                         hiddenIds={items.map(({ id }) => id)}
                     />
                 </ScrollView>
                 <View style={styles.foot}>
                     {failure && <Notice tone="error" text={failure.message} />}
-                    {!takesAll && (
+                    {obstacle && (
                         <Type variant="detail" muted center>
-                            {chosen.folder
-                                ? 'You can only view this folder.'
-                                : `Choose a folder in ${chosen.name}.`}
+                            {obstacle}
                         </Type>
                     )}
                     <View style={styles.buttons}>
@@ -83,7 +97,7 @@ export const FolderPicker = ({ title, action, items, onChoose, onClose }) => {
                         />
                         <ActionButton
                             title={action}
-                            disabled={!takesAll}
+                            disabled={Boolean(obstacle)}
                             busy={busy}
                             onPress={submit}
                             style={styles.button}

@@ -53,7 +53,7 @@ const Branches = ({ location, depth, tree }) => {
 
 const Node = ({ node, depth, tree }) => {
     const { location, name, folder } = node;
-    const [isOpen, setOpen] = useState(location === tree.openPlace);
+    const [isOpen, setOpen] = useState(tree.openAtFirst.includes(location));
     const isChosen = tree.chosen?.location === location;
     const holdsChosen = tree.chosen?.folder?.parentId === location;
     const showsBranches = isOpen || holdsChosen;
@@ -97,7 +97,8 @@ const Node = ({ node, depth, tree }) => {
 
 /**
  * Every place and its folders, read as they are opened. `chosen`, and what `onChoose` is given, is
- * `{location, name, folder?}`. The folders of `hiddenIds` are left out, with all below them.
+ * `{location, name, folder?}`. The locations of `openAtFirst` start open, and the folders of
+ * `hiddenIds` are left out, with all below them.
  */
 export const FolderTree = (tree) => (
     <View role="radiogroup" aria-label="Folders">

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction.js';
+import { useSelection } from '../../hooks/useSelection.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { mayShare } from '../../stores/documents/rights.js';
 import { colors, space } from '../../theme/index.js';
@@ -34,14 +35,9 @@ const TITLES = {
 const GrantSheet = ({ item, audience, onClose }) => {
     const { documents, userId } = useWorkspace();
     const [role, setRole] = useState('viewer');
-    const [userIds, setUserIds] = useState([]);
+    const { ids: userIds, toggle } = useSelection();
     const [group, setGroup] = useState(null);
     const isColleague = useCallback(({ id, active }) => active && id !== userId, [userId]);
-
-    const toggle = ({ id }) =>
-        setUserIds(
-            userIds.includes(id) ? userIds.filter((other) => other !== id) : [...userIds, id],
-        );
 
     const { grantees, who } = {
         people: {

@@ -46,11 +46,7 @@ export const VersionList = ({ item: file, actions }) => {
                 icon={restoredFrom ? 'restore' : 'file-clock'}
                 tone={isCurrent ? 'primary' : 'neutral'}
                 title={restoredFrom ? `${name}, from version ${restoredFrom}` : name}
-                detail={dotted(
-                    nameOf(byId[createdById]),
-                    dayAndTime(createdAt),
-                    byteSize(sizeBytes),
-                )}
+                detail={`${nameOf(byId[createdById])}\n${dotted(dayAndTime(createdAt), byteSize(sizeBytes))}`}
                 trailing={isCurrent && <StatusBadge text="Current" tone="primary" />}
                 onPress={open}
                 control={<MenuButton item={{ name }} onPress={showMenu} />}

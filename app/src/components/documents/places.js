@@ -8,7 +8,7 @@ export const PLACE_LOOKS = {
 };
 
 const EMPTY = {
-    mine: ['No files yet', 'Only you see what you put here, until you share it.'],
+    mine: ['No files yet', 'What you put here is private until you choose to share it.'],
     shared: ['Nothing shared with you', 'Files and folders that colleagues share will show here.'],
     groups: ['No group folders', 'Each group chat that you are in has a folder here.'],
     company: ['No company folders yet', 'Managers and admins make the folders that all can read.'],

@@ -1,4 +1,5 @@
 import { PARENT_FIELD } from '../../../../domain/documents.js';
+import { OFFLINE } from '../../../../domain/errors.js';
 import { destinationOf, locationOf, routeOf } from './locations.js';
 
 const placement = (item, location) => ({
@@ -25,9 +26,11 @@ export function createEdits({ http }, { saved }, showChanges) {
     async function each(items, change) {
         const outcome = { done: [], failed: [] };
         for (const item of items) {
-            await change(item).then(
+            // With the server out of reach, each further item would wait for its own timeout.
+            const error = outcome.failed[outcome.failed.length - 1]?.error;
+            await (error?.code === OFFLINE ? Promise.reject(error) : change(item)).then(
                 (result) => outcome.done.push({ item, result }),
-                (error) => outcome.failed.push({ item, error }),
+                (refusal) => outcome.failed.push({ item, error: refusal }),
             );
         }
         if (outcome.done.length) await showChanges();

@@ -23,7 +23,7 @@ export function createListings(workspace, preferences) {
     // One request at a time for a location, so that a late reply never replaces a newer one.
     function inTurn(location, work) {
         const done = (turns.get(location) ?? Promise.resolve()).then(work).then(
-            () => saved.setFailure(location, undefined),
+            () => saved.get(location) && saved.setFailure(location, undefined),
             (failure) => {
                 if (failure.status === 404) saved.drop(location);
                 saved.setFailure(location, failure);
@@ -60,7 +60,9 @@ export function createListings(workspace, preferences) {
         // Reading a long list again is dear, and needless while its folder is unchanged.
         const isCurrent =
             heldCount > PAGE_SIZE && pinned === held.pinned && isSameFolder(folder, held.folder);
-        const count = Math.max(heldCount, pinned ? MAX_KEPT_ITEMS : PAGE_SIZE);
+        // One that was read to its end is again, so that an addition pushes no row out.
+        const growth = held?.nextCursor ? 0 : PAGE_SIZE;
+        const count = Math.max(heldCount + growth, pinned ? MAX_KEPT_ITEMS : PAGE_SIZE);
         const { items, nextCursor } = isCurrent ? held : await readItems(location, order, count);
         const loadedAt = platform.device.now();
         saved.put(location, { items, nextCursor, folder, order, pinned, loadedAt });
@@ -104,11 +106,12 @@ export function createListings(workspace, preferences) {
         },
 
         async loadMore(location) {
-            const seen = saved.get(location)?.items.length;
+            const { nextCursor } = saved.get(location) ?? {};
+            if (!nextCursor) return;
             await inTurn(location, async () => {
                 const held = saved.get(location);
-                if (!held?.nextCursor || held.items.length > seen) return;
-                const page = await readItems(location, held.order, MAX_PAGE_SIZE, held.nextCursor);
+                if (held?.nextCursor !== nextCursor) return;
+                const page = await readItems(location, held.order, MAX_PAGE_SIZE, nextCursor);
                 const latest = saved.get(location);
                 if (!latest) return;
                 const items = withoutRepeats([...latest.items, ...page.items]);
