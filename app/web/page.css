@@ -35,3 +35,9 @@ input:focus,
 textarea:focus {
     outline: none;
 }
+
+/* A screen behind another keeps its layout, as on a phone. Without one its lists lose their place. */
+[aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+}
