@@ -58,7 +58,8 @@ export const newMessage = z
         replyToId: id.nullish(),
         forwarded: z.boolean().optional(),
         asksConfirmation: z.boolean().optional(),
-        ...queuedWriteFields,
+        // The device's clock plays no part: a message is ordered and dated by the server.
+        idempotencyKey: queuedWriteFields.idempotencyKey,
     })
     .refine(({ kind, body }) => kind !== 'text' || body, { error: EMPTY_MESSAGE, path: ['body'] })
     .refine(({ kind, attachmentId }) => (kind === 'text') === !attachmentId, {

@@ -1,9 +1,10 @@
 /** Stands in for a person's id where a message says @all. */
 export const EVERYONE = 'all';
 
-const MENTION_START = /(^|[^\p{L}\p{N}@/])@(?=[\p{L}\p{N}])/gu;
-// Scripts that put no space after a name do not continue it.
-const NAME_GOES_ON = /^[._+@-]?(?![\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af])[\p{L}\p{N}\p{M}]/u;
+// A letter or digit that continues a name or an address. Scripts written without spaces do not.
+const WORD = '(?![\\u0e00-\\u0e7f\\u3040-\\u9fff\\uac00-\\ud7af])[\\p{L}\\p{N}\\p{M}]';
+const WORD_ENDS = new RegExp(`(${WORD}|[@/])$`, 'u');
+const NAME_GOES_ON = new RegExp(`^[._+@-]?${WORD}`, 'u');
 const NAMES_SHOWN = 3;
 
 /** Each "@Full Name", "@username" and "@all" in a text, as `{start, end, userId}`. */
@@ -20,9 +21,9 @@ export function findMentions(body, people) {
     lengths.sort((a, b) => b - a);
 
     const mentions = [];
-    for (const match of body.matchAll(MENTION_START)) {
-        const start = match.index + match[1].length;
-        if (start < mentions.at(-1)?.end) continue;
+    for (let start = body.indexOf('@'); start >= 0; start = body.indexOf('@', start + 1)) {
+        const before = body.slice(Math.max(0, start - 2), start);
+        if (start < mentions.at(-1)?.end || WORD_ENDS.test(before)) continue;
         for (const length of lengths) {
             const end = start + 1 + length;
             const userId = idsByName.get(body.slice(start + 1, end).toLowerCase());

@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import sharp from 'sharp';
-import { createGroup, openDirect, say, summaryOf, wholeHistory } from '../support/chat.js';
+import {
+    createGroup,
+    openDirect,
+    samplePhoto,
+    say,
+    summaryOf,
+    wholeHistory,
+} from '../support/chat.js';
 import { startTestServer } from '../support/server.js';
 
 let server, ann, bob, cyd;
@@ -11,10 +17,6 @@ before(async () => {
 });
 after(() => server.stop());
 
-const photo = () =>
-    sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-        .png()
-        .toBuffer();
 const sendFile = (person, chat, { id }, details) =>
     say(person, chat, '', { kind: 'file', attachmentId: id, ...details });
 const opens = async (person, { id }) =>
@@ -37,14 +39,14 @@ test('an upload is open to members through each message that holds it, until tha
 
 test('a selfie cannot be sent', async () => {
     const chat = await openDirect(ann, bob);
-    const { id } = await ann.addFile('me.png', await photo(), { purpose: 'selfie' });
+    const { id } = await ann.addFile('me.png', await samplePhoto(), { purpose: 'selfie' });
     const body = { kind: 'image', attachmentId: id };
     assert.equal(await ann.status('POST', `/conversations/${chat.id}/messages`, body), 422);
 });
 
 test("a group's picture and media are for its members", async () => {
     const group = await createGroup(ann, [bob]);
-    const picture = await ann.addFile('team.png', await photo(), { purpose: 'chat' });
+    const picture = await ann.addFile('team.png', await samplePhoto(), { purpose: 'chat' });
     await ann.patch(`/conversations/${group.id}`, { pictureId: picture.id });
     assert.deepEqual([await opens(bob, picture), await opens(cyd, picture)], [true, false]);
 
@@ -90,6 +92,8 @@ test('confirmations record who confirmed which version, and a reminder names who
     await bob.post(route);
     await bob.post(route, { fileVersion: 1 });
     assert.deepEqual(await versions(), { [bob.id]: 2, [cyd.id]: null });
+    const recorded = await ann.list(`/files/${policy.id}/confirmations`);
+    assert.deepEqual(recorded.map(({ version }) => version).sort(), [1, 2]);
 });
 
 test('an edit withdraws confirmations, and one made for the old wording is refused', async () => {

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { queued } from './person.js';
 
 export const createGroup = (admin, members, details) =>
@@ -39,3 +40,8 @@ export async function wholeHistory(person, { id }) {
 }
 
 export const summaryOf = (person, { id }) => person.get(`/conversations/${id}`);
+
+export const samplePhoto = () =>
+    sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+        .png()
+        .toBuffer();

@@ -85,18 +85,21 @@ export function createWrites({ outbox, transfers, userId }, store, { findMessage
         async sendFiles(conversationId, files, { body = '', replyToId, asksConfirmation } = {}) {
             const first = { body: checkedText(body, {}), replyToId, asksConfirmation };
             leaveWindow(conversationId);
+            const uploads = [];
             for (const file of files) {
                 const kind = isPhoto(file) ? 'image' : 'file';
                 const message = { kind, ...(file === files[0] ? first : { body: '' }) };
                 const meta = payloadOf(conversationId, message);
-                await transfers.add(file, { tag: UPLOAD_TAG, target: { purpose: 'chat' }, meta });
+                const target = { purpose: 'chat' };
+                uploads.push(await transfers.add(file, { tag: UPLOAD_TAG, target, meta }));
             }
+            return uploads;
         },
-        async forward({ kind, body, attachmentId, attachment }, conversationIds) {
+        forward({ kind, body, attachmentId, attachment }, conversationIds) {
             const message = { kind, body, attachmentId, forwarded: true };
-            for (const conversationId of conversationIds) {
-                await queueSend({ conversationId, message, attachment });
-            }
+            return Promise.all(
+                conversationIds.map((id) => queueSend({ conversationId: id, message, attachment })),
+            );
         },
         edit: async (message, body) =>
             revise(EDIT, message, {

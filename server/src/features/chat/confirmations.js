@@ -82,7 +82,10 @@ export const confirmMessage = (context, actor, id, input) =>
             )
             .returning('userId')
             .executeTakeFirst();
-        if (isNew) await mark(context, tx, row, {}, 'message:confirmed', { userId: actor.id });
+        if (!isNew) return;
+        await mark(context, tx, row, {}, 'message:confirmed', { userId: actor.id });
+        const document = { id: row.attachmentId, version: fileVersion };
+        if (fileVersion) await context.hooks.run('file:confirmed', tx, actor, document);
     });
 
 /** A reminder is a reply that mentions whoever is missing, so it is counted and pushed like one. */

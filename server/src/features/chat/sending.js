@@ -96,7 +96,7 @@ export function createSender(context) {
         MAX_BATCH,
     );
     return async (actor, conversationId, input) => {
-        const { message, repeatOf } = await submit({ ...input, actor, conversationId });
+        const { message, repeatOf } = await submit({ actor, conversationId, ...input });
         return message ?? getMessage(context.db, actor, repeatOf);
     };
 }

@@ -1,3 +1,4 @@
+import { gatherWrites } from '../../infra/gatherWrites.js';
 import { addSyncSource } from '../sync/pull.js';
 import { setUpAttachments } from './attachments.js';
 import { followMessages } from './followers.js';
@@ -16,6 +17,7 @@ export function setup(context) {
     context.hooks.add('account:changed', (tx, change) =>
         keepAdminsAfterAccountChange(context, tx, change),
     );
+    context.hooks.add('socket:connected', ({ conn }) => gatherWrites(conn));
     setUpAttachments(context);
     setUpPresence(context);
 }
