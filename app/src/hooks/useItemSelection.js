@@ -1,19 +1,24 @@
 import { useState } from 'react';
+import { useSelection } from './useSelection.js';
 
 /** Choosing several of `items`. `chosen` is null until it begins, and it ends when `scope` changes. */
 export function useItemSelection(items, scope) {
-    const [state, setState] = useState(null);
-    if (state && state.scope !== scope) setState(null);
-    const ids = state?.ids;
-    const choose = (chosenIds) => setState({ scope, ids: new Set(chosenIds) });
+    const { ids, setIds, toggle } = useSelection();
+    const [begunIn, setBegunIn] = useState(null);
+    if (begunIn && begunIn !== scope) setBegunIn(null);
+    const ticked = begunIn ? new Set(ids) : undefined;
+
+    function beginWith(first) {
+        setBegunIn(scope);
+        setIds(first.map(({ id }) => id));
+    }
 
     return {
-        chosen: ids ? items.filter(({ id }) => ids.has(id)) : null,
-        isChosen: (item) => ids?.has(item.id),
-        begin: () => choose([]),
-        end: () => setState(null),
-        chooseAll: () => choose(items.map(({ id }) => id)),
-        toggle: ({ id }) =>
-            choose(ids?.has(id) ? [...ids].filter((other) => other !== id) : [...(ids ?? []), id]),
+        chosen: ticked ? items.filter(({ id }) => ticked.has(id)) : null,
+        isChosen: (item) => ticked?.has(item.id),
+        begin: () => beginWith([]),
+        end: () => setBegunIn(null),
+        chooseAll: () => beginWith(items),
+        toggle: (item) => (ticked ? toggle(item) : beginWith([item])),
     };
 }

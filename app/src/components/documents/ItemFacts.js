@@ -16,7 +16,7 @@ export function sizeOf(item) {
     return item.itemCount ? counted(item.itemCount, 'item') : 'Empty';
 }
 
-/** 'here' once all of an item is kept on this device, and 'coming' while it is only meant to be. */
+/** 'here' once all of an item is kept on this device, and before that 'coming' or 'failed'. */
 function useKeptState(item) {
     const { documents, downloads } = useWorkspace();
     const choice = useStore(documents.kept, ({ byId }) => byId[item.id]);
@@ -26,7 +26,7 @@ function useKeptState(item) {
             : kept[item.id] === item.version,
     );
     if (isHere) return 'here';
-    return choice && !choice.problem ? 'coming' : null;
+    return choice && (choice.problem ? 'failed' : 'coming');
 }
 
 /** The grey line of a file or folder, with its marks. A `brief` one leaves out all but the size. */
@@ -40,6 +40,7 @@ export const ItemFacts = ({ item, brief }) => {
     const isFromColleague = item.place === 'shared' && !parentIdOf(item) && owner;
     const facts = dotted(
         kept === 'here' && 'Offline',
+        kept === 'failed' && 'Could not be kept offline',
         isFromColleague && nameOf(owner),
         item.version > 1 && `Version ${item.version}`,
         sizeOf(item),

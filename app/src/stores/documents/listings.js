@@ -4,6 +4,9 @@ import { createSavedListings } from './savedListings.js';
 
 const PAGE_SIZE = 100;
 export const MAX_KEPT_ITEMS = 2000;
+// A list scrolled further than this takes many requests to read again, so it rests in between.
+const LONG_LIST = MAX_KEPT_ITEMS + PAGE_SIZE;
+const LONG_LIST_REST_MS = 10_000;
 
 const withoutRepeats = (items) => [...new Map(items.map((item) => [item.id, item])).values()];
 
@@ -14,10 +17,11 @@ export const isSameOrder = (a, b) => a.sort === b.sort && a.direction === b.dire
 
 /** What each location holds: shown from the device at once, and then as the server has it. */
 export function createListings(workspace, preferences) {
-    const { http, platform } = workspace;
+    const { http, lifecycle, platform } = workspace;
     const watchers = new Map();
     const turns = new Map();
     const dueRefreshes = new Map();
+    const resting = new Map();
     const saved = createSavedListings(workspace, (location) => watchers.has(location));
 
     // One request at a time for a location, so that a late reply never replaces a newer one.
@@ -50,6 +54,12 @@ export function createListings(workspace, preferences) {
         return { items: withoutRepeats(items), nextCursor: cursor };
     }
 
+    function rest(location) {
+        const end = () => resting.delete(location) && watchers.has(location) && refresh(location);
+        resting.set(location, setTimeout(end, LONG_LIST_REST_MS));
+    }
+    lifecycle.on('stop', () => resting.forEach((timer) => clearTimeout(timer)));
+
     async function load(location, pin) {
         const { order } = preferences.getState();
         const folder = isPlace(location) ? null : await http.get(`/folders/${location}`);
@@ -60,6 +70,10 @@ export function createListings(workspace, preferences) {
         // Reading a long list again is dear, and needless while its folder is unchanged.
         const isCurrent =
             heldCount > PAGE_SIZE && pinned === held.pinned && isSameFolder(folder, held.folder);
+        if (!isCurrent && heldCount > LONG_LIST) {
+            if (resting.has(location)) return;
+            rest(location);
+        }
         // One that was read to its end is again, so that an addition pushes no row out.
         const growth = held?.nextCursor ? 0 : PAGE_SIZE;
         const count = Math.max(heldCount + growth, pinned ? MAX_KEPT_ITEMS : PAGE_SIZE);
