@@ -8,6 +8,12 @@ const APP_LAYERS = [
     ['config', 'theme', 'utils'],
 ];
 
+// Lowest first. A feature may import those before it, and reaches later ones only through hooks.
+const SERVER_FEATURES =
+    'sync auth people push files profile chat documents processing search comments company tasks attendance requests news calls signing backup'
+        .split(' ')
+        .map((name) => `./server/src/features/${name}`);
+
 const zone = (target, from) => ({ target, from, message: 'Imports run one way.' });
 const inApp = (folders) => folders.map((folder) => `./app/src/${folder}`);
 
@@ -17,6 +23,9 @@ const zones = [
     ),
     // Stores and services are handed their adapters, so that they also run in plain Node.
     zone(inApp(['stores', 'services']), inApp(['platform', 'theme'])),
+    ...SERVER_FEATURES.slice(0, -1).map((feature, at) =>
+        zone(feature, SERVER_FEATURES.slice(at + 1)),
+    ),
     zone('./app/src', './server'),
     zone('./server/src', './app'),
     zone('./domain', ['./app', './server']),
@@ -32,6 +41,16 @@ const readonly = (names) => Object.fromEntries(names.split(' ').map((name) => [n
 const HERMES_GLOBALS = readonly(
     'console setTimeout clearTimeout setInterval clearInterval requestAnimationFrame cancelAnimationFrame queueMicrotask AbortController Intl',
 );
+
+const lacking = (where) => ({ ...where, message: 'Hermes lacks this.' });
+const MISSING_ON_HERMES = [
+    ...'toSorted toWellFormed isWellFormed groupBy fromAsync'
+        .split(' ')
+        .map((property) => lacking({ property })),
+    ...'Segmenter RelativeTimeFormat PluralRules ListFormat DisplayNames'
+        .split(' ')
+        .map((property) => lacking({ object: 'Intl', property })),
+];
 
 module.exports = {
     root: true,
@@ -56,6 +75,11 @@ module.exports = {
         { files: ['*.test.js'], env: { node: true } },
         { files: ['app/src/**', 'domain/**'], globals: HERMES_GLOBALS },
         { files: ['*.web.js', 'app/web/**', 'e2e/**', 'bench/**'], env: { browser: true } },
+        {
+            files: ['app/src/**', 'domain/**'],
+            excludedFiles: ['*.web.js', '*.test.js'],
+            rules: { 'no-restricted-properties': ['error', ...MISSING_ON_HERMES] },
+        },
         { files: ['app/test/native/**'], env: { jest: true } },
         {
             files: ['app/**'],
