@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { stackScreens, tabs } from './routes/index.js';
 
 const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
@@ -10,6 +10,11 @@ export const linking = {
         initialRouteName: 'Tabs',
         screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stackScreens) },
     },
-    getStateFromPath: (path, config) => getStateFromPath(path.replace(/^\/?app\b/, ''), config),
+    getStateFromPath(path, config) {
+        const state = getStateFromPath(path.replace(/^\/?app\b/, ''), config);
+        // The address bar would show the route's own path, which lacks /app.
+        if (state) delete findFocusedRoute(state).path;
+        return state;
+    },
     getPathFromState: (state, config) => `/app${getPathFromState(state, config)}`,
 };
