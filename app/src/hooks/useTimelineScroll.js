@@ -1,9 +1,10 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { isUnread } from '../../../domain/chat.js';
 import { useWatching } from './useWatching.js';
 import { useWorkspace } from './useWorkspace.js';
 
-const NEAR_END = 48;
+const NEAR_EDGE = 48;
 // A message is read once its last line has been on screen for a moment, not when it flies past.
 const LAST_LINE = 28;
 const DWELL_MS = 200;
@@ -12,19 +13,19 @@ const FEW = 4;
 
 const newestSeq = (rows) => rows.reduce((seq, { message }) => Math.max(seq, message.seq), 0);
 
-/** The rows whose last line is above the foot of the list's window, and the distance to its end. */
+/** The rows that have left the top of the list's window, those above its foot, and the edges' nearness. */
 function measure(list, rows) {
-    const foot =
-        list.getAbsoluteLastScrollOffset() -
-        list.getFirstItemOffset() +
-        list.getWindowSize().height;
+    const top = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+    const foot = top + list.getWindowSize().height;
     const bottomOf = (index) => {
         const layout = list.getLayout(index);
         return layout ? layout.y + layout.height : Infinity;
     };
     return {
+        above: rows.filter((_row, index) => bottomOf(index) <= top),
         passed: rows.filter((_row, index) => bottomOf(index) - LAST_LINE <= foot),
-        toEnd: bottomOf(rows.length - 1) - foot,
+        isAtStart: top < NEAR_EDGE,
+        isAtEnd: bottomOf(rows.length - 1) - foot < NEAR_EDGE,
     };
 }
 
@@ -34,15 +35,18 @@ function measure(list, rows) {
  */
 export function useTimelineScroll(props) {
     const { chat, userId } = useWorkspace();
-    const { conversationId, rows, startsAtEnd } = props;
+    const { conversationId, rows, startsAtEnd, startsAtJump } = props;
     const watching = useWatching();
     const list = useRef(null);
     const [atEnd, setAtEnd] = useState(startsAtEnd);
+    const [atStart, setAtStart] = useState(false);
+    const [isPastUnread, setIsPastUnread] = useState(false);
     const latest = useRef();
     useLayoutEffect(() => void (latest.current = { ...props, watching }));
 
     const scroller = useMemo(() => {
         let following = startsAtEnd;
+        let hasSkipped = startsAtJump;
         let loaded = false;
         let lastOffset = 0;
 
@@ -50,11 +54,31 @@ export function useTimelineScroll(props) {
             following = value && !latest.current.hasNewer;
             setAtEnd(following);
         }
+
+        function hasUnreadAbove(above) {
+            const {
+                hasOlder,
+                rows: [first],
+            } = latest.current;
+            const { readSeq } = chat.getState().conversations[conversationId];
+            return (
+                (hasOlder && first.message.seq > readSeq) ||
+                above.some(({ message }) => isUnread(message, userId, readSeq))
+            );
+        }
+
         const look = debounce(() => {
             if (!loaded || !list.current || !latest.current.watching) return;
-            const { passed, toEnd } = measure(list.current, latest.current.rows);
-            chat.markRead(conversationId, newestSeq(passed));
-            if (toEnd < NEAR_END) follow(true);
+            const { above, passed, isAtStart, isAtEnd } = measure(
+                list.current,
+                latest.current.rows,
+            );
+            setAtStart(isAtStart);
+            if (isAtEnd) follow(true);
+            // Reading is one position, so moving it after a jump would also read what was skipped.
+            hasSkipped &&= hasUnreadAbove(above);
+            setIsPastUnread(hasSkipped);
+            if (!hasSkipped) chat.markRead(conversationId, newestSeq(passed));
         }, DWELL_MS);
 
         function holdEnd() {
@@ -67,10 +91,16 @@ export function useTimelineScroll(props) {
             look,
             holdEnd,
             isFollowing: () => following,
-            release: () => follow(false),
+            release() {
+                hasSkipped = true;
+                follow(false);
+                look();
+            },
             toEnd() {
+                hasSkipped = false;
                 follow(true);
                 list.current?.scrollToEnd({ animated: false });
+                look();
             },
             handlers: {
                 onLoad() {
@@ -82,14 +112,15 @@ export function useTimelineScroll(props) {
                 onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
                     const toEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
                     // Growing content also moves the end away; only scrolling up lets go of it.
-                    if (toEnd >= NEAR_END && contentOffset.y < lastOffset) follow(false);
-                    if (toEnd < NEAR_END && loaded && latest.current.watching) follow(true);
+                    if (toEnd >= NEAR_EDGE && contentOffset.y < lastOffset) follow(false);
+                    if (toEnd < NEAR_EDGE && loaded && latest.current.watching) follow(true);
                     lastOffset = contentOffset.y;
+                    if (lastOffset >= NEAR_EDGE) setAtStart(false);
                     look();
                 },
             },
         };
-    }, [chat, conversationId, startsAtEnd]);
+    }, [chat, conversationId, startsAtEnd, startsAtJump, userId]);
     useEffect(() => scroller.look.cancel, [scroller]);
 
     const known = useRef({ seq: newestSeq(rows), watching });
@@ -106,5 +137,5 @@ export function useTimelineScroll(props) {
         } else scroller.holdEnd();
     }, [rows, watching, scroller, userId]);
 
-    return { list, atEnd, ...scroller };
+    return { list, isPastUnread, atStart, atEnd, ...scroller };
 }

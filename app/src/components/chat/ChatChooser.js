@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { postingBar } from '../../hooks/useChat.js';
 import { useChatMatches } from '../../hooks/useChatMatches.js';
 import { useSelection } from '../../hooks/useSelection.js';
-import { useWorkspace } from '../../hooks/useWorkspace.js';
+import { useOnline, useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors, space } from '../../theme/index.js';
 import { counted } from '../../utils/wording.js';
 import { ActionButton } from '../common/ActionButton.js';
@@ -25,6 +25,7 @@ const NO_MATCH = {
 /** Ticks chats and colleagues, then calls `onSend(conversation)` for each. `children` go at the foot. */
 export const ChatChooser = ({ title, onSend, onClose, children }) => {
     const { chat } = useWorkspace();
+    const online = useOnline();
     const [query, setQuery] = useState('');
     const { conversations, colleagues, peopleById } = useChatMatches(query);
     const { ids, toggle } = useSelection();
@@ -43,7 +44,8 @@ export const ChatChooser = ({ title, onSend, onClose, children }) => {
             // If a later one fails, trying again does not repeat this one.
             toggle({ id });
         }
-        toast.success(`Added to ${counted(ids.length, 'chat')}`);
+        const where = counted(ids.length, 'chat');
+        toast.success(online ? `Sent to ${where}` : `Goes to ${where} when you are online`);
         onClose();
     });
 

@@ -18,11 +18,11 @@ export const ColleagueChooser = ({ include, selection: { ids, setIds, toggle }, 
             <Type variant="detail" muted lines={1} style={styles.grows}>
                 {ids.length
                     ? `${ids.length} chosen: ${names.slice(0, NAMES_SHOWN).join(', ')}`
-                    : 'Choose one or more colleagues'}
+                    : 'Choose one or more'}
             </Type>
             <ActionButton
                 kind="text"
-                title={ids.length ? 'Choose none' : 'Choose all'}
+                title={ids.length ? 'Choose none' : 'Choose everyone'}
                 onPress={() => setIds(ids.length ? [] : eligible.map(({ id }) => id))}
             />
         </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMenuTrigger } from '../../hooks/useMenuTrigger.js';
 import { usePerson } from '../../hooks/usePeople.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
-import { colors, space, tones, washOf } from '../../theme/index.js';
+import { colors, space, tones, TOUCH_SIZE, washOf } from '../../theme/index.js';
 import { RoundButton } from '../common/RoundButton.js';
 import { PersonAvatar } from '../ui/Avatar.js';
 import { Bubble } from './Bubble.js';
@@ -37,13 +37,15 @@ const Said = ({ message, isGroup, startsRun, endsRun, highlighted }) => {
                 )}
                 <Bubble message={message} mine={mine} named={showsSender && startsRun} />
                 <View style={styles.beside}>
-                    <RoundButton
-                        kind="plain"
-                        icon="dots-horizontal"
-                        label="Message options"
-                        color={menu.revealed ? colors.textSecondary : colors.transparent}
-                        {...menu.button}
-                    />
+                    {!message.deletedAt && (
+                        <RoundButton
+                            kind="plain"
+                            icon="dots-horizontal"
+                            label="Message options"
+                            color={menu.revealed ? colors.textSecondary : colors.transparent}
+                            {...menu.button}
+                        />
+                    )}
                 </View>
             </View>
             <View style={[mine ? styles.belowMine : styles.below, showsSender && styles.indented]}>
@@ -72,7 +74,7 @@ const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'flex-end' },
     mine: { flexDirection: 'row-reverse' },
     avatar: { width: AVATAR + 8 },
-    beside: { alignSelf: 'center', height: 0, justifyContent: 'center' },
+    beside: { alignSelf: 'center', width: TOUCH_SIZE, height: 0, justifyContent: 'center' },
     below: { alignItems: 'flex-start' },
     belowMine: { alignItems: 'flex-end' },
     indented: { marginLeft: AVATAR + 8 },

@@ -7,8 +7,10 @@ import { Type } from '../common/Type.js';
 import { toast } from '../ui/toast.js';
 import { useMessageActions } from './messageActions.js';
 
-const openLink = (href) =>
+const openLink = (href) => (event) => {
+    event.preventDefault();
     Linking.openURL(href).catch(() => toast.error('No app on this device opens that link'));
+};
 
 function mentionsIn({ body, mentionIds, mentionsAll }, peopleById) {
     if (!mentionIds.length && !mentionsAll) return [];
@@ -34,7 +36,8 @@ export const MessageText = ({ message, mine }) => {
                     ]}
                     {...(href && {
                         role: 'link',
-                        onPress: () => openLink(href),
+                        href,
+                        onPress: openLink(href),
                         onLongPress: () => openMenu(message),
                     })}
                 >

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useTimelineScroll } from '../../hooks/useTimelineScroll.js';
 import { useOnline, useWorkspace } from '../../hooks/useWorkspace.js';
-import { colors, shadows, space } from '../../theme/index.js';
+import { colors, shadows, space, TOUCH_SIZE } from '../../theme/index.js';
 import { RoundButton } from '../common/RoundButton.js';
 import { Touch } from '../common/Touch.js';
 import { Type } from '../common/Type.js';
@@ -29,24 +29,26 @@ function useEdge(hasMore, loadPage) {
     };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- only a reconnection is a reason to retry
     useEffect(() => void (online && failed && load()), [online]);
-    return { hasMore, failed, load };
+    return { failed, load };
 }
 
-// Always the same height, so that nothing moves when the last page has come.
-const Edge = ({ hasMore, failed, load, what }) => (
-    <View style={styles.edge}>
-        {hasMore && !failed && <ActivityIndicator size={20} aria-label={`Loading ${what}`} />}
-        {hasMore && failed && (
-            <Touch onPress={load} style={styles.edge}>
+const Edge = ({ failed, load, what, style }) => (
+    <View style={[styles.edge, style]}>
+        {failed ? (
+            <Touch onPress={load} style={styles.edgeNote}>
                 <Type variant="detail" color={colors.primary} center>
                     Could not load {what}. Try again
                 </Type>
             </Touch>
+        ) : (
+            <View style={styles.edgeNote}>
+                <ActivityIndicator size={20} aria-label={`Loading ${what}`} />
+            </View>
         )}
     </View>
 );
 
-/** One visit to a `useTimeline`. Its `ref` has `reveal(messageId)`, if that is loaded, and `toEnd`. */
+/** One visit to a `useTimeline`. Its `ref` has `toLatest()`, and `reveal(id)`: false if not loaded. */
 export const Timeline = ({ ref, conversation, timeline }) => {
     const { chat } = useWorkspace();
     const { id, isGroup, unreadCount } = conversation;
@@ -62,11 +64,13 @@ export const Timeline = ({ ref, conversation, timeline }) => {
     const indexOf = (messageId) => rows.findIndex(({ message }) => message.id === messageId);
     const [startIndex] = useState(() => indexOf(place.messageId));
 
-    const { list, atEnd, handlers, release, toEnd } = useTimelineScroll({
+    const { list, isPastUnread, atStart, atEnd, handlers, release, toEnd } = useTimelineScroll({
         conversationId: id,
         rows,
+        hasOlder,
         hasNewer,
         startsAtEnd: startIndex < 0,
+        startsAtJump: startIndex >= 0 && !place.isUnread,
         onBacklog: timeline.showUnread,
     });
     const toLatest = () => (hasNewer ? timeline.showLatest() : toEnd());
@@ -110,7 +114,6 @@ export const Timeline = ({ ref, conversation, timeline }) => {
                 onStartReachedThreshold={1}
                 onEndReached={newer.failed ? undefined : newer.load}
                 onEndReachedThreshold={1}
-                ListHeaderComponent={<Edge {...older} what="earlier messages" />}
                 ListFooterComponent={
                     hasNewer ? (
                         <Edge {...newer} what="later messages" />
@@ -119,10 +122,15 @@ export const Timeline = ({ ref, conversation, timeline }) => {
                     )
                 }
                 keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="interactive"
                 scrollEventThrottle={16}
                 {...handlers}
             />
-            {!atEnd && (
+            {/* Over the list, because rows that took the place of a header would move the rest. */}
+            {atStart && hasOlder && (
+                <Edge {...older} what="earlier messages" style={styles.above} />
+            )}
+            {(!atEnd || isPastUnread) && (
                 <View style={styles.jump}>
                     <RoundButton
                         icon="chevron-down"
@@ -139,7 +147,16 @@ export const Timeline = ({ ref, conversation, timeline }) => {
 
 const styles = StyleSheet.create({
     timeline: { flex: 1 },
-    edge: { height: 48, justifyContent: 'center' },
+    edge: { alignItems: 'center', padding: 8, pointerEvents: 'box-none' },
+    above: { position: 'absolute', top: 0, left: 0, right: 0 },
+    edgeNote: {
+        minHeight: TOUCH_SIZE,
+        justifyContent: 'center',
+        paddingHorizontal: 12,
+        borderRadius: TOUCH_SIZE / 2,
+        backgroundColor: colors.card,
+        ...shadows.card,
+    },
     foot: { height: space.gap },
     jump: { position: 'absolute', right: space.gap, bottom: space.gap, alignItems: 'center' },
     jumpButton: { backgroundColor: colors.card, ...shadows.raised },
