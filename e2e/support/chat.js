@@ -65,5 +65,10 @@ export async function cutOffServer(context) {
     await context.routeWebSocket(/socket\.io/, (socket) =>
         isCut ? socket.close() : socket.connectToServer(),
     );
-    return () => void (isCut = false);
+    return async () => {
+        isCut = false;
+        // The app tries again at once when it hears that the network is back.
+        await context.setOffline(true);
+        await context.setOffline(false);
+    };
 }
