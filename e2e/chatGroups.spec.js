@@ -79,8 +79,8 @@ test('groups: create, rename, picture, members, admins, announcements, history, 
         await expect(text(tomPage, 'You are not in this chat')).toBeVisible();
         await button(tomPage, 'Go to Chats').click();
 
-        await toggle(maiPage, 'Show history to newcomers');
-        await expect(text(maiPage, 'They can read earlier messages')).toBeVisible();
+        await toggle(maiPage, 'Share history');
+        await expect(text(maiPage, 'Newcomers can read earlier messages')).toBeVisible();
         await button(maiPage, 'Add members').click();
         await tick(maiPage, 'Tom Klein');
         await button(maiPage, 'Add 1 colleague').click();

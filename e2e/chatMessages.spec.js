@@ -116,7 +116,7 @@ test('messages: mention, markup, react, reply, copy, edit, pin, forward, delete 
     });
 
     await test.step('each conversation keeps its own draft, also over a restart', async () => {
-        await makeDirect(mai, tom);
+        await (await makeDirect(tom, mai)).say(tom, 'Hello');
         await button(maiPage, 'Back').click();
         await openChat(maiPage, 'Tom Klein');
         await expect(field(maiPage, 'Message')).toHaveValue('');

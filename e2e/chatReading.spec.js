@@ -174,3 +174,36 @@ test('search: one box for chats, people and messages, one in a chat, and the cac
     await button(page, /^Lan Trần Bring the/).click();
     await expect(bubble(page, 'tomorrow')).toBeInViewport();
 });
+
+test('reading: a few unread messages show at the end, and those not on the device stay unread', async ({
+    company,
+    openApp,
+}) => {
+    const [mai, lan] = await company.staff('Mai Anh', 'Lan Trần');
+    const [few, many] = await Promise.all(
+        ['Few', 'Many'].map((title) => makeGroup(lan, title, [mai])),
+    );
+    const sent = await fill(few, lan, 1, 80);
+    await mai.post(`/conversations/${few.id}/read`, { seq: sent[77].seq });
+    await fill(many, lan, 101, 180);
+    const page = await openApp(mai, { path: 'chats' });
+
+    await openChat(page, 'Few');
+    await expect(text(page, 'New messages')).toBeInViewport();
+    await expect(numbered(page, 80)).toBeInViewport({ ratio: 1 });
+    await expect(button(page, /^Jump to latest/)).toBeHidden();
+    await fill(few, lan, 81, 82);
+    await expect(numbered(page, 82)).toBeInViewport({ ratio: 1 });
+    await page.setViewportSize({ width: 390, height: 500 });
+    await expect(numbered(page, 82), 'as when a keyboard opens').toBeInViewport({ ratio: 1 });
+    await button(page, 'Back').click();
+
+    await page.context().setOffline(true);
+    await openChat(page, 'Many');
+    await expect(numbered(page, 180)).toBeInViewport();
+    await expect(text(page, 'Could not load earlier messages')).toBeVisible();
+    await expect(button(page, 'Jump to latest, 80 unread')).toBeVisible();
+    await page.context().setOffline(false);
+    await expect(numbered(page, 179)).toBeInViewport();
+    await expect(button(page, 'Jump to latest, 80 unread')).toBeVisible();
+});

@@ -10,9 +10,9 @@ const PATIENCE_MS = 1200;
 const A_SCREENFUL = 20;
 
 /**
- * A conversation's window of messages, and the `place` where its list starts: `{visit, messageId,
- * isUnread}`, with no `messageId` for the end. Each visit is a fresh list, so a window that was
- * replaced is never scrolled through.
+ * A conversation's window of messages, and the `place` where its list starts: `{visit, start,
+ * messageId}`. `start` is 'unread', 'message' or 'latest', and no `messageId` means the end. Each
+ * place is a fresh list, so a window that was replaced is never scrolled through.
  */
 export function useTimeline(conversationId, firstMessageId) {
     const { chat, userId } = useWorkspace();
@@ -27,28 +27,27 @@ export function useTimeline(conversationId, firstMessageId) {
         const cached = () => chat.getState().timelines[conversationId]?.messages ?? [];
         const conversation = () => chat.getState().conversations[conversationId];
 
-        function arrive(visit, message, { isUnread: unread = false, keepSame = false } = {}) {
-            update(visit, ({ place, unreadId }) => ({
-                unreadId: unread && message ? message.id : unreadId,
-                place:
-                    keepSame && place?.visit === visit && place.messageId === message?.id
-                        ? place
-                        : { visit, messageId: message?.id, isUnread: unread },
+        function arrive(visit, start, message) {
+            update(visit, ({ unreadId }) => ({
+                unreadId: start === 'unread' && message ? message.id : unreadId,
+                place: { visit, start, messageId: message?.id },
             }));
         }
 
         async function showUnread() {
             const visit = (visits.current += 1);
-            const { unreadCount, readSeq } = conversation() ?? {};
-            const settle = (message) => arrive(visit, message, { isUnread: true, keepSame: true });
+            const settle = (message) => arrive(visit, 'unread', message);
             const settleOnCache = () =>
-                settle(unreadCount ? cached().find((it) => isUnread(it, userId, readSeq)) : null);
+                settle(cached().find((it) => isUnread(it, userId, conversation().readSeq)));
+            const hasUnread = () => conversation()?.unreadCount > 0;
 
-            if (!unreadCount && cached().length >= A_SCREENFUL) settleOnCache();
+            if (!hasUnread() && cached().length >= A_SCREENFUL) settle(null);
             const timer = setTimeout(settleOnCache, PATIENCE_MS);
             let failure = null;
             try {
-                settle(await chat.showUnread(conversationId));
+                const first = await chat.showUnread(conversationId);
+                // Just after a start, a sync can bring unread messages while the latest page loads.
+                settle(first ?? (hasUnread() ? await chat.showUnread(conversationId) : null));
             } catch (error) {
                 failure = error;
                 settleOnCache();
@@ -57,16 +56,16 @@ export function useTimeline(conversationId, firstMessageId) {
             update(visit, () => ({ loading: false, failure }));
         }
 
-        async function show(load) {
+        async function show(start, load) {
             const visit = (visits.current += 1);
-            arrive(visit, await load());
+            arrive(visit, start, await load());
             update(visit, () => ({ loading: false, failure: null }));
         }
 
         return {
             showUnread,
-            showMessage: (id) => show(() => chat.showMessage(conversationId, id)),
-            showLatest: () => show(() => chat.showLatest(conversationId).then(nowhere, nowhere)),
+            showMessage: (id) => show('message', () => chat.showMessage(conversationId, id)),
+            showLatest: () => show('latest', () => chat.showLatest(conversationId).catch(() => {})),
         };
     }, [chat, conversationId, userId]);
 
@@ -88,5 +87,3 @@ export function useTimeline(conversationId, firstMessageId) {
 
     return { ...timeline, ...state, ...moves };
 }
-
-const nowhere = () => null;

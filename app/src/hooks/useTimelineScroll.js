@@ -31,11 +31,11 @@ function measure(list, rows) {
 
 /**
  * Keeps a list of messages at its end while the reader is there, and reports what they have seen.
- * `onBacklog` is called in place of following when they would be carried past unread messages.
+ * `start` is that of its place. `onBacklog` is called in place of following when they would be carried past unread messages.
  */
 export function useTimelineScroll(props) {
     const { chat, userId } = useWorkspace();
-    const { conversationId, rows, startsAtEnd, startsAtJump } = props;
+    const { conversationId, rows, start, startsAtEnd } = props;
     const watching = useWatching();
     const list = useRef(null);
     const [atEnd, setAtEnd] = useState(startsAtEnd);
@@ -46,7 +46,7 @@ export function useTimelineScroll(props) {
 
     const scroller = useMemo(() => {
         let following = startsAtEnd;
-        let hasSkipped = startsAtJump;
+        let hasSkipped = start === 'message';
         let loaded = false;
         let lastOffset = 0;
 
@@ -56,15 +56,12 @@ export function useTimelineScroll(props) {
         }
 
         function hasUnreadAbove(above) {
-            const {
-                hasOlder,
-                rows: [first],
-            } = latest.current;
-            const { readSeq } = chat.getState().conversations[conversationId];
-            return (
-                (hasOlder && first.message.seq > readSeq) ||
-                above.some(({ message }) => isUnread(message, userId, readSeq))
-            );
+            const { hasOlder, hasNewer, rows: held } = latest.current;
+            const { readSeq, unreadCount } = chat.getState().conversations[conversationId];
+            const countIn = (some) =>
+                some.filter(({ message }) => isUnread(message, userId, readSeq)).length;
+            const mayLackSome = hasOlder && held[0].message.seq > readSeq;
+            return countIn(above) > 0 || (mayLackSome && (hasNewer || countIn(held) < unreadCount));
         }
 
         const look = debounce(() => {
@@ -105,6 +102,8 @@ export function useTimelineScroll(props) {
             handlers: {
                 onLoad() {
                     loaded = true;
+                    // Offline, the first unread message may not be on this device.
+                    if (start === 'unread') hasSkipped = hasUnreadAbove([]);
                     holdEnd();
                 },
                 onLayout: holdEnd,
@@ -120,7 +119,7 @@ export function useTimelineScroll(props) {
                 },
             },
         };
-    }, [chat, conversationId, startsAtEnd, startsAtJump, userId]);
+    }, [chat, conversationId, start, startsAtEnd, userId]);
     useEffect(() => scroller.look.cancel, [scroller]);
 
     const known = useRef({ seq: newestSeq(rows), watching });

@@ -153,9 +153,10 @@ const styles = StyleSheet.create({
     upload: {
         flexDirection: 'row',
         alignItems: 'center',
+        minWidth: 220,
         paddingLeft: 10,
         borderRadius: radius.tile,
         backgroundColor: colors.page,
     },
-    progress: { flex: 1 },
+    progress: { flex: 1, gap: 2, paddingVertical: 6 },
 });

@@ -6,11 +6,11 @@ export const GroupRules = ({ historyVisible, adminsOnly, onChange }) => (
         <SwitchRow
             icon="history"
             tone="cyan"
-            title="Show history to newcomers"
+            title="Share history"
             detail={
                 historyVisible
-                    ? 'They can read earlier messages.'
-                    : 'They read from when they join.'
+                    ? 'Newcomers can read earlier messages.'
+                    : 'Newcomers read from when they join.'
             }
             value={historyVisible}
             onChange={(value) => onChange({ historyVisible: value })}

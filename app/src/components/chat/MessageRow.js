@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'flex-end' },
     mine: { flexDirection: 'row-reverse' },
     avatar: { width: AVATAR + 8 },
-    beside: { alignSelf: 'center', width: TOUCH_SIZE, height: 0, justifyContent: 'center' },
+    beside: { alignSelf: 'center', width: TOUCH_SIZE },
     below: { alignItems: 'flex-start' },
     belowMine: { alignItems: 'flex-end' },
     indented: { marginLeft: AVATAR + 8 },

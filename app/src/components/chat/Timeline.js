@@ -70,12 +70,14 @@ export const Timeline = ({ ref, conversation, timeline }) => {
         hasOlder,
         hasNewer,
         startsAtEnd: startIndex < 0,
-        startsAtJump: startIndex >= 0 && !place.isUnread,
+        start: place.start,
         onBacklog: timeline.showUnread,
     });
     const toLatest = () => (hasNewer ? timeline.showLatest() : toEnd());
 
-    const [highlight, setHighlight] = useState({ id: !place.isUnread && place.messageId });
+    const [highlight, setHighlight] = useState({
+        id: place.start === 'message' && place.messageId,
+    });
     useEffect(() => {
         const timer = highlight.id && setTimeout(() => setHighlight({}), HIGHLIGHT_MS);
         return () => clearTimeout(timer);

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { ChatSearch } from '../../components/chat/ChatSearch.js';
 import { ConversationList, hasUnread, markAsRead } from '../../components/chat/ConversationList.js';
 import { AddButton } from '../../components/ui/AddButton.js';
@@ -10,6 +11,10 @@ import { Row } from '../../components/ui/Row.js';
 import { useChat } from '../../hooks/useChat.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { counted } from '../../utils/wording.js';
+
+// Merely opening a colleague's chat puts nothing in their list, or in one's own.
+const listed = ({ list, drafts }) =>
+    list.filter((it) => it.isGroup || it.lastMessage || it.unsent || drafts[it.id]);
 
 const isCurrent = ({ archived }) => !archived;
 
@@ -45,7 +50,7 @@ const FILTERS = {
 
 export const ChatsScreen = ({ navigation }) => {
     const { chat } = useWorkspace();
-    const all = useChat(({ list }) => list);
+    const all = useChat(useShallow(listed));
     const [filter, setFilter] = useState('All');
     const [showsMenu, setShowsMenu] = useState(false);
     const { includes, counted: isCounted, ...placeholder } = FILTERS[filter];
