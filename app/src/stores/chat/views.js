@@ -7,7 +7,7 @@ const isEqual = (a, b) => a === b || (Boolean(a && b) && JSON.stringify(a) === J
 
 /** `before` if `after` says the same, and otherwise `after` with each unchanged part of `before`. */
 function stable(before, after) {
-    if (!before) return after;
+    if (!before || before === after) return after;
     const changed = Object.keys(after).filter((key) => !isEqual(before[key], after[key]));
     if (!changed.length) return before;
     return { ...before, ...Object.fromEntries(changed.map((key) => [key, after[key]])) };
@@ -38,16 +38,22 @@ function badgeOf({ muted, namedCount, unreadCount, markedUnread }) {
 export function createViews({ outbox, transfers, userId }, store, replica) {
     let waiting = new Map();
 
+    // So that a long timeline costs little to show again when one message in it changes.
+    const bubbles = new WeakMap();
+
+    function bubbleOf(message, { othersReadSeq }) {
+        const isMine = message.senderId === userId;
+        const status = isMine && message.seq <= othersReadSeq ? 'read' : 'sent';
+        if (bubbles.get(message)?.status !== status) {
+            const key = (isMine && message.clientKey) || message.id;
+            bubbles.set(message, { ...message, key, status, failure: null, transferId: null });
+        }
+        return bubbles.get(message);
+    }
+
     function shownMessages({ conversation }, messages) {
         const { writes } = waiting.get(conversation.id) ?? NOTHING_WAITS;
-        return messages.map((message) => {
-            const isMine = message.senderId === userId;
-            const isRead = isMine && message.seq <= conversation.othersReadSeq;
-            const key = (isMine && message.clientKey) || message.id;
-            const status = isRead ? 'read' : 'sent';
-            const shown = { ...message, key, status, failure: null, transferId: null };
-            return withWrites(shown, writes, userId);
-        });
+        return messages.map((held) => withWrites(bubbleOf(held, conversation), writes, userId));
     }
 
     function unsentMessages({ conversation, tail }) {

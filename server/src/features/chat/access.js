@@ -1,5 +1,6 @@
 import { forbidden, invalid, notFound } from '../../../../domain/errors.js';
 import { isAmong, locked } from '../../infra/database/dialect.js';
+import { numbersByKey } from '../../infra/database/numbersByKey.js';
 
 /** The actor's conversations, each joined to their own member row. */
 export const selectMemberships = (db, actor) =>
@@ -43,16 +44,30 @@ export function requireGroupAdmin(membership) {
     if (!membership.isAdmin) throw forbidden("Only the group's admins can do this");
 }
 
-/** The one rule for messages: current members see those after their history limit. */
-export const selectVisibleMessages = (db, actor) =>
-    db
-        .selectFrom('messages')
-        .innerJoin('conversationMembers', (join) =>
-            join
-                .onRef('conversationMembers.conversationId', '=', 'messages.conversationId')
-                .on('conversationMembers.userId', '=', actor.id),
-        )
+/**
+ * The one rule for messages: current members see those after their history limit. It only filters
+ * what the query found. Left the choice, SQLite starts from the member and reads all their history;
+ * it keeps the order of a cross join.
+ */
+const onlyVisible = (query, actor) =>
+    query
+        .crossJoin('conversationMembers')
+        .whereRef('conversationMembers.conversationId', '=', 'messages.conversationId')
+        .where('conversationMembers.userId', '=', actor.id)
         .whereRef('messages.seq', '>', 'conversationMembers.visibleAfterSeq');
+
+export const selectVisibleMessages = (db, actor) => onlyVisible(db.selectFrom('messages'), actor);
+
+/** Visible messages whose `column` compares so with their conversation's number in `numbers`. */
+export function selectMessagesBy(db, actor, column, operator, numbers) {
+    const found = db
+        .selectFrom(numbersByKey(db, numbers, 'numbers'))
+        .crossJoin('messages')
+        .selectAll('messages')
+        .whereRef('messages.conversationId', '=', 'numbers.key')
+        .whereRef(column, operator, 'numbers.value');
+    return onlyVisible(found, actor);
+}
 
 /** `id` may also be the key that the actor sent it with, for a device that has seen no answer yet. */
 export async function requireMessage(db, actor, id) {

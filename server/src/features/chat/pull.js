@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { streamNumber } from '../../../../domain/chat.js';
 import { isAmong } from '../../infra/database/dialect.js';
-import { numbersByKey } from '../../infra/database/numbersByKey.js';
-import { selectMemberships, selectVisibleMessages } from './access.js';
+import { selectMemberships, selectMessagesBy } from './access.js';
 import { presentMessages } from './messages.js';
 import { othersReadSeq, readPins, readRosters, selectSummaries, toSummary } from './summaries.js';
 
@@ -22,13 +21,8 @@ const positionOf = (row) => [row.head, row.version, row.othersReadSeq];
 
 /** Messages sent or changed after each conversation's number in `after`, in order. */
 async function readChanges(db, actor, after) {
-    const since = (column) =>
-        selectVisibleMessages(db, actor)
-            .innerJoin(numbersByKey(db, after, 'after'), 'after.key', 'messages.conversationId')
-            .selectAll('messages')
-            .whereRef(column, '>', 'after.value');
-    const sent = await since('seq').execute();
-    const changed = await since('changedSeq').execute();
+    const sent = await selectMessagesBy(db, actor, 'seq', '>', after).execute();
+    const changed = await selectMessagesBy(db, actor, 'changedSeq', '>', after).execute();
     const rows = new Map([...sent, ...changed].map((row) => [row.id, row]));
     return presentMessages(
         db,

@@ -18,6 +18,7 @@ import { getMessage } from './history.js';
 import { mentionFinder } from './mentions.js';
 import { findConfirmedIds, findQuoted, repliedToIds } from './messages.js';
 import { requireMayPost } from './sending.js';
+import { readPins } from './summaries.js';
 
 /** A queued write to one message. `change(tx, row, membership)` runs with its conversation locked. */
 export async function writeToMessage({ db }, actor, id, input, change) {
@@ -124,16 +125,10 @@ export const reactToMessage = (context, actor, id, input) =>
         await mark(context, tx, row, changes, 'message:reacted', change);
     });
 
-async function requireRoomForPin(tx, { id, visibleAfterSeq }) {
-    // Pins from before the member joined do not count, since they could not take those down.
-    const { count } = await tx
-        .selectFrom('messages')
-        .select((eb) => eb.fn.countAll().as('count'))
-        .where('conversationId', '=', id)
-        .where('pinnedAt', 'is not', null)
-        .where((eb) => eb(eb('seq', '-', visibleAfterSeq), '>', 0))
-        .executeTakeFirstOrThrow();
-    if (count >= MAX_PINNED_MESSAGES) {
+// Pins from before the member joined do not count, since they could not take those down.
+async function requireRoomForPin(tx, actor, conversationId) {
+    const pins = await readPins(tx, actor, [conversationId]);
+    if (pins.get(conversationId).length >= MAX_PINNED_MESSAGES) {
         throw invalid(`At most ${MAX_PINNED_MESSAGES} messages can be pinned. Unpin one first.`);
     }
 }
@@ -145,6 +140,6 @@ export const pinMessage = (context, actor, id, input) =>
             throw forbidden('Only admins can pin messages in this group');
         }
         if (row.deletedAt || Boolean(row.pinnedAt) === input.pinned) return;
-        if (input.pinned) await requireRoomForPin(tx, membership);
+        if (input.pinned) await requireRoomForPin(tx, actor, row.conversationId);
         await revise(context, tx, row, { pinnedAt: input.pinned ? now() : null });
     });

@@ -4,7 +4,7 @@ import { EVERYONE } from '../../../../domain/chatText.js';
 import { notFound } from '../../../../domain/errors.js';
 import { isAmong } from '../../infra/database/dialect.js';
 import { selectPage } from '../../infra/database/paging.js';
-import { selectMemberships, selectVisibleMessages } from './access.js';
+import { selectMemberships, selectMessagesBy, selectVisibleMessages } from './access.js';
 import { presentMessages, withStatus } from './messages.js';
 
 /** How far every other active member has read; with none active, how far any other member has. */
@@ -78,7 +78,7 @@ export async function readRosters(db, ids) {
 }
 
 /** A map from each of `ids` to those of the query's messages that are in it. */
-export async function messagesByConversation(db, actor, ids, query) {
+async function messagesByConversation(db, actor, ids, query) {
     const found = new Map(ids.map((id) => [id, []]));
     for (const message of await presentMessages(db, actor, await query.execute())) {
         found.get(message.conversationId).push(message);
@@ -86,13 +86,10 @@ export async function messagesByConversation(db, actor, ids, query) {
     return found;
 }
 
-const selectMessagesIn = (db, actor, ids) =>
-    selectVisibleMessages(db, actor)
-        .selectAll('messages')
-        .where(isAmong(db, 'conversationMembers.conversationId', ids));
-
 export function readPins(db, actor, ids) {
-    const pinned = selectMessagesIn(db, actor, ids)
+    const pinned = selectVisibleMessages(db, actor)
+        .selectAll('messages')
+        .where(isAmong(db, 'messages.conversationId', ids))
         .where('pinnedAt', 'is not', null)
         .orderBy('pinnedAt', 'desc')
         .orderBy('id', 'desc');
@@ -101,11 +98,8 @@ export function readPins(db, actor, ids) {
 
 async function presentConversations(db, actor, rows) {
     const ids = rows.map(({ id }) => id);
-    const lastSeq = db
-        .selectFrom('conversations')
-        .select('lastSeq')
-        .whereRef('conversations.id', '=', 'conversationMembers.conversationId');
-    const latest = selectMessagesIn(db, actor, ids).where('seq', '=', lastSeq);
+    const lastSeqs = Object.fromEntries(rows.map(({ id, lastSeq }) => [id, lastSeq]));
+    const latest = selectMessagesBy(db, actor, 'seq', '=', lastSeqs);
     const lastMessages = await messagesByConversation(db, actor, ids, latest);
     const rosters = await readRosters(db, ids);
     const pins = await readPins(db, actor, ids);
