@@ -1,1 +1,5 @@
-export const callAdapters = {};
+import { callAudio } from './callAudio.js';
+import { notifier } from './notifier.js';
+import { ringer } from './ringer.js';
+
+export const callAdapters = { callAudio, notifier, ringer };

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCalls } from '../../hooks/useCallAction.js';
+import { colors, shadows, tones, TOUCH_SIZE } from '../../theme/index.js';
+import { Icon } from '../common/Icon.js';
+import { Touch } from '../common/Touch.js';
+import { Type } from '../common/Type.js';
+
+function useCallOnScreen(navigation) {
+    const subscribe = useCallback(
+        (listener) => navigation.addListener('state', listener),
+        [navigation],
+    );
+    return useSyncExternalStore(subscribe, () => {
+        const route = navigation.isReady() ? navigation.getCurrentRoute() : null;
+        return route?.name === 'Call' ? route.params.id : null;
+    });
+}
+
+/** Opens a call that rings, and offers the way back to one's own call from every other screen. */
+export const CallOverlay = () => {
+    const navigation = useNavigation();
+    const { top } = useSafeAreaInsets();
+    const incomingId = useCalls((state) => state.incomingId);
+    const currentId = useCalls(({ current }) => current?.callId);
+    const onScreenId = useCallOnScreen(navigation);
+
+    useEffect(() => {
+        if (incomingId && !currentId) navigation.navigate('Call', { id: incomingId });
+    }, [navigation, incomingId, currentId]);
+
+    if (!currentId || currentId === onScreenId) return null;
+    return (
+        <Touch
+            label="Return to call"
+            onPress={() => navigation.navigate('Call', { id: currentId })}
+            style={[styles.pill, { top: top + 76 }]}
+        >
+            <Icon name="phone-in-talk" size={18} color={colors.onPrimary} />
+            <Type variant="label" color={colors.onPrimary}>
+                In call
+            </Type>
+        </Touch>
+    );
+};
+
+const styles = StyleSheet.create({
+    pill: {
+        position: 'absolute',
+        alignSelf: 'center',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 6,
+        minHeight: TOUCH_SIZE,
+        paddingHorizontal: 16,
+        borderRadius: TOUCH_SIZE / 2,
+        backgroundColor: tones.success.text,
+        ...shadows.raised,
+    },
+});

@@ -1,0 +1,1 @@
+export { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';

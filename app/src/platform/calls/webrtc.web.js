@@ -1,0 +1,2 @@
+export const { mediaDevices } = navigator;
+export const { RTCPeerConnection } = window;
