@@ -7,7 +7,7 @@ import { build } from 'vite';
 
 const SOURCE = path.join(import.meta.dirname, 'web/pdf-viewer');
 const PDFJS = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
-const PDFJS_DATA = ['cmaps', 'standard_fonts', 'wasm', 'iccs', 'LICENSE'];
+const PDFJS_DATA = ['cmaps', 'standard_fonts', 'wasm', 'LICENSE'];
 
 const outDir = path.resolve(process.argv[2], 'pdf-viewer');
 

@@ -38,7 +38,8 @@ export async function openDocument(length) {
         cMapUrl: beside('cmaps/'),
         standardFontDataUrl: beside('standard_fonts/'),
         wasmUrl: beside('wasm/'),
-        iccUrl: beside('iccs/'),
+        // This also turns off colour profiles, some of which crash pdf.js and leave a blank picture.
+        useWorkerFetch: false,
         verbosity: 0,
     }).promise;
 }

@@ -1,6 +1,7 @@
 import {
     AnnotationEditorType,
     AnnotationMode,
+    PixelsPerInch,
     TouchManager,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
@@ -9,6 +10,9 @@ import { obey, tell } from './host.js';
 import './viewer.css';
 
 const MAX_ZOOM = 8;
+// The most that pdf.js zooms to.
+const MAX_SCALE = 25;
+const MEASURED_PAGES = 10;
 const MARGIN = 8;
 const SHARPEN_AFTER_MS = 300;
 
@@ -27,14 +31,21 @@ const viewer = new PDFViewer({
 });
 linkService.setViewer(viewer);
 
+let pageWidth = null;
 let fittedScale = null;
+
+// Measuring every page would mean reading the whole file.
+async function widestOfFirstPages(pdf) {
+    const count = Math.min(pdf.numPages, MEASURED_PAGES);
+    const pages = Array.from({ length: count }, (_, at) => pdf.getPage(at + 1));
+    const scale = PixelsPerInch.PDF_TO_CSS_UNITS;
+    const read = (await Promise.allSettled(pages)).filter(({ value }) => value);
+    return Math.max(...read.map(({ value }) => value.getViewport({ scale }).width));
+}
 
 function fitWidth() {
     if (!viewer.pagesCount || !container.clientWidth) return;
-    const views = Array.from({ length: viewer.pagesCount }, (_, at) => viewer.getPageView(at));
-    // One fold-out sheet must not shrink all the ordinary pages.
-    const widths = views.map(({ width, scale }) => width / scale).sort((a, b) => a - b);
-    fittedScale = (container.clientWidth - 2 * MARGIN) / widths[Math.floor(widths.length * 0.8)];
+    fittedScale = Math.min((container.clientWidth - 2 * MARGIN) / pageWidth, MAX_SCALE);
     viewer.currentScale = fittedScale;
 }
 
@@ -71,6 +82,7 @@ async function open({ length, initialPage }) {
     });
     try {
         const pdf = await openDocument(length);
+        pageWidth = await widestOfFirstPages(pdf);
         viewer.setDocument(pdf);
         linkService.setDocument(pdf);
         await viewer.firstPagePromise;
