@@ -1,0 +1,12 @@
+// Run by Node, not Jest: the real server with a company that has one of everything. It tells its
+// parent where to find them, and stops when the parent lets go.
+import { fillSampleCompany } from '../../../../server/test/support/sampleCompany.js';
+import { startTestServer } from '../../../../server/test/support/server.js';
+
+const server = await startTestServer();
+process.on('disconnect', server.stop);
+
+const { people, samples } = await fillSampleCompany(server);
+const [admin, manager, member] = people.map(({ id, credentials, accessToken }) => ({ id, credentials, accessToken }));
+const ids = Object.entries(samples).map(([route, { params }]) => [route, params?.id]);
+process.send({ url: server.url, admin, manager, member, ids: Object.fromEntries(ids) });
