@@ -20,7 +20,7 @@ const bundle = (name, entry) =>
         build: {
             outDir,
             emptyOutDir: false,
-            target: ['chrome103', 'safari16'],
+            target: ['chrome110', 'safari16.4'],
             reportCompressedSize: false,
             lib: {
                 entry,

@@ -24,13 +24,20 @@ afterEach(async () => {
 const RECORDS = {
     chats: 'GET /conversations/:id/messages',
     files: 'GET /files/:id',
-    directory: 'PATCH /users/:id',
-    account: 'PATCH /users/:id',
+    folders: 'GET /folders/:id',
+    tasks: 'GET /tasks/:id',
+    news: 'GET /posts/:id',
+    requests: 'GET /requests/:id',
+    calls: 'GET /calls/:id',
+    directory: 'GET /users/:id',
+    account: 'GET /users/:id',
+    attendance: 'GET /users/:id',
+    'hand-over': 'GET /users/:id',
 };
 
 function addressOf({ name, path }) {
     return path.replace(/:\w+\??/g, () => {
-        const id = sample.ids[RECORDS[name] ?? RECORDS[path.split('/')[0]]];
+        const id = sample.ids[RECORDS[path.split('/')[0]]];
         if (!id) throw new Error(`Add the record that ${name} shows to RECORDS`);
         return id;
     });
