@@ -36,17 +36,14 @@ test('a refused camera offers the settings, and an allowed one takes a photo', a
 
     await openCamera();
     await expect(text(page, 'The camera is not available')).toBeVisible();
-    await page.screenshot({path:'/tmp/team/shots/device/c1.png'}); //SHOT
     await button(page, 'Open settings').click();
     await expect(text(page, /beside the address bar/)).toBeVisible();
 
     await page.context().grantPermissions(['camera']);
     await openCamera();
-    await page.waitForTimeout(2000); await page.screenshot({path:'/tmp/team/shots/device/c2.png'}); //SHOT
     await button(page, 'Take photo').click();
     await button(page, 'Retake').click();
     await button(page, 'Take photo').click();
-    await page.waitForTimeout(1000); await page.screenshot({path:'/tmp/team/shots/device/c3.png'}); //SHOT
     await button(page, 'Use photo').click();
     await expect.poll(() => person.list('/files')).toMatchObject([{ mime: 'image/jpeg' }]);
 });

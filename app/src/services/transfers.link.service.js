@@ -6,7 +6,7 @@ const CANCELLED = 'CANCELLED';
 export const isCancelled = (error) => error.code === CANCELLED;
 
 export function stopIfCancelled(signal) {
-    if (signal?.aborted) throw Object.assign(new Error('Cancelled'), { code: CANCELLED });
+    if (signal?.aborted) throw Object.assign(new Error('The transfer was stopped'), { code: CANCELLED });
 }
 
 export function parseJson(text) {

@@ -3,6 +3,7 @@ import { Image, StatusBar, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/useAction.js';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback.js';
 import { takeBackButton } from '../../platform/backButton.js';
 import { Viewfinder } from '../../platform/files/Viewfinder.js';
 import { colors, radius, space } from '../../theme/index.js';
@@ -39,7 +40,8 @@ export const CameraSession = ({ title = 'Camera', multiple, scaleDown, onFinish,
         };
         if (!multiple || !latest || (await confirm({ ...question, danger: true }))) onFinish([]);
     }
-    useEffect(() => takeBackButton(close));
+    const onBack = useSteadyCallback(close);
+    useEffect(() => takeBackButton(onBack), [onBack]);
 
     return (
         <Portal>

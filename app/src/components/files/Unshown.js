@@ -4,6 +4,7 @@ import { PROBLEM_TEXT } from '../../../../domain/processing.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { byteSize } from '../../utils/wording.js';
+import { ActionButton } from '../common/ActionButton.js';
 import { Spinner } from '../common/Spinner.js';
 import { Type } from '../common/Type.js';
 import { FailurePlaceholder, Placeholder } from '../ui/Placeholder.js';
@@ -33,7 +34,8 @@ export const NoPreview = ({ file, problem, text = PROBLEM_TEXT[problem] }) => {
 };
 
 export const DownloadProgress = ({ file }) => {
-    const progress = useStore(useWorkspace().downloads, (state) => state.progress[file.id]);
+    const { downloads } = useWorkspace();
+    const progress = useStore(downloads, (state) => state.progress[file.id]);
     if (!progress) return null;
     const { receivedBytes, sizeBytes } = progress;
     return (
@@ -42,6 +44,7 @@ export const DownloadProgress = ({ file }) => {
             <Type variant="detail" muted>
                 {byteSize(receivedBytes)} of {byteSize(sizeBytes)}
             </Type>
+            <ActionButton kind="text" title="Stop download" onPress={() => downloads.cancel(file.id)} />
         </View>
     );
 };
