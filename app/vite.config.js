@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import babel from '@babel/core';
@@ -45,17 +46,38 @@ const reactNativeSource = {
     },
 };
 
-const pdfViewer = {
-    name: 'pdf-viewer',
-    writeBundle({ dir }) {
-        execFileSync(process.execPath, [here('buildPdfViewer.js'), dir], { stdio: 'inherit' });
-    },
-};
+/**
+ * The PDF viewer is a page of its own. Its folder is named by its sources, so that browsers may keep
+ * it for good, and it is fetched ahead, so that a stored PDF opens after the connection is lost.
+ */
+function pdfViewer() {
+    const sources = readdirSync(here('web/pdf-viewer')).map((name) => `web/pdf-viewer/${name}`);
+    const hash = createHash('sha256');
+    for (const file of [...sources, 'buildPdfViewer.js', '../package-lock.json']) {
+        hash.update(readFileSync(here(file)));
+    }
+    const parent = `assets/${hash.digest('hex').slice(0, 10)}`;
+    const url = `/app/${parent}/pdf-viewer/`;
+    return {
+        name: 'pdf-viewer',
+        config: () => ({ define: { 'import.meta.env.PDF_VIEWER': JSON.stringify(url) } }),
+        transformIndexHtml: () =>
+            ['index.html', 'viewer.css', 'viewer.js', 'pdfjsWorker.js'].map((file) => ({
+                tag: 'link',
+                attrs: { rel: 'prefetch', href: url + file },
+                injectTo: 'head',
+            })),
+        writeBundle({ dir }) {
+            const args = [here('buildPdfViewer.js'), path.join(dir, parent)];
+            execFileSync(process.execPath, args, { stdio: 'inherit' });
+        },
+    };
+}
 
 export default defineConfig({
     root: here('web'),
     base: '/app/',
-    plugins: [browserTwins, reactNativeSource, pdfViewer],
+    plugins: [browserTwins, reactNativeSource, pdfViewer()],
     define: { __DEV__: 'false', global: 'globalThis', 'process.env': '{}' },
     resolve: {
         alias: [

@@ -57,7 +57,6 @@ test('an upload queued offline outlives a reload, and two tabs send it once', as
     const buffer = randomBytes(6 * 1024 * 1024);
     await choose(page, ['Add', 'Files'], { name: 'Survey.bin', mimeType: 'application/octet-stream', buffer });
     await expect(text(page, /Waiting for a connection/)).toBeVisible();
-    await page.screenshot({path:'/tmp/team/shots/device/c4.png'}); //SHOT
 
     await page.reload();
     const otherTab = await context.newPage();

@@ -124,7 +124,9 @@ test("the viewer runs from file://, as in a phone's WebView", async ({ page }) =
         };
     }, bytes.length);
     await page.setViewportSize({ width: 390, height: 600 });
-    await page.goto(new URL('../app/dist/pdf-viewer/index.html', import.meta.url).href);
+    const built = new URL('../app/dist/', import.meta.url);
+    const [viewer] = readFileSync(new URL('index.html', built), 'utf8').match(/assets\/\w+\/pdf-viewer\//);
+    await page.goto(new URL(`${viewer}index.html`, built).href);
     await expect(page.getByText('Clause 3')).toBeInViewport();
 
     const sheet = page.locator('.page[data-page-number="3"]');

@@ -1,4 +1,4 @@
-import { offline, signInNeeded } from '../../../domain/errors.js';
+import { offline, signInNeeded, tooLarge } from '../../../domain/errors.js';
 import { readReply } from './http.service.js';
 
 const CANCELLED = 'CANCELLED';
@@ -9,7 +9,7 @@ export function stopIfCancelled(signal) {
     if (signal?.aborted) throw Object.assign(new Error('The transfer was stopped'), { code: CANCELLED });
 }
 
-export function parseJson(text) {
+function parseJson(text) {
     try {
         return JSON.parse(text);
     } catch {
@@ -19,7 +19,12 @@ export function parseJson(text) {
 
 /** Throws what an unexpected reply stands for: the server's refusal, or else being offline. */
 export function refuse({ status, text }) {
-    readReply(Math.max(status, 300), parseJson(text));
+    const data = parseJson(text);
+    // Trying again would never help, and would cost the user's data each time.
+    if (status === 413 && !data) {
+        throw tooLarge('A proxy in front of the server refuses large uploads. Tell your admin.');
+    }
+    readReply(Math.max(status, 300), data);
 }
 
 /**

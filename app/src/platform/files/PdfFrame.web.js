@@ -1,5 +1,6 @@
 import { useEffect, useImperativeHandle, useRef } from 'react';
 
+const PAGE = `${import.meta.env.PDF_VIEWER}index.html`;
 const FILL = { position: 'absolute', width: '100%', height: '100%', border: 0 };
 
 export const PdfFrame = ({ ref, onMessage }) => {
@@ -17,5 +18,5 @@ export const PdfFrame = ({ ref, onMessage }) => {
         return () => window.removeEventListener('message', hear);
     }, [onMessage]);
 
-    return <iframe ref={frame} title="PDF pages" src="/app/pdf-viewer/index.html" style={FILL} />;
+    return <iframe ref={frame} title="PDF pages" src={PAGE} style={FILL} />;
 };

@@ -1,7 +1,10 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { OFFLINE } from '../../../../domain/errors.js';
 import { Spinner } from '../../components/common/Spinner.js';
 import { ImageView } from '../../components/files/ImageView.js';
 import { PdfView } from '../../components/files/PdfView.js';
+import { StoredImage } from '../../components/files/StoredImage.js';
 import { TextView } from '../../components/files/TextView.js';
 import { DownloadProgress, NoPreview } from '../../components/files/Unshown.js';
 import { MenuSheet } from '../../components/ui/MenuSheet.js';
@@ -11,6 +14,7 @@ import { toast } from '../../components/ui/toast.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useFileRecord } from '../../hooks/useFileRecord.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
+import { colors } from '../../theme/index.js';
 import { shownVariant } from '../../utils/fileKinds.js';
 import { byteSize, dotted } from '../../utils/wording.js';
 
@@ -70,9 +74,15 @@ const OpenFile = ({ file, onDetails }) => {
 const Viewer = ({ id, version, onDetails }) => {
     const { file, failure, retry } = useFileRecord(id, version);
     if (file) return <OpenFile file={file} onDetails={onDetails} />;
+    const reason = failure ? <FailurePlaceholder failure={failure} onRetry={retry} /> : <Spinner />;
     return (
         <Page title="File">
-            {failure ? <FailurePlaceholder failure={failure} onRetry={retry} /> : <Spinner />}
+            {failure?.code === OFFLINE ? (
+                // A photo that was seen in a chat but never opened is here in small.
+                <StoredImage fileId={id} label="Photo" resizeMode="contain" style={styles.photo} fallback={reason} />
+            ) : (
+                reason
+            )}
         </Page>
     );
 };
@@ -85,3 +95,5 @@ export const FileViewerScreen = ({ navigation, route: { params } }) => (
         onDetails={() => navigation.navigate('DocumentInfo', { id: params.id })}
     />
 );
+
+const styles = StyleSheet.create({ photo: { flex: 1, backgroundColor: colors.night } });

@@ -150,6 +150,13 @@ test("a captive portal's page is not taken for the server's answer", async (t) =
     assert.equal((await person.list('/files'))[0].sha256, sha256('at last'));
 });
 
+test("a proxy's size limit is reported, not retried for ever", async (t) => {
+    const { phone, add, failed } = await start(t);
+    meterChunks(phone.proxy, 0, () => ({ reply: { status: 413, body: '<h1>Too Large</h1>' } }));
+    await add('Big.txt', 'big');
+    assert.match((await failed()).failure.message, /proxy/);
+});
+
 test('a name clash is settled without sending the bytes again, and holds up nothing', async (t) => {
     const { person, phone, add, drained, failed, count } = await start(t);
     const original = await person.addFile('Plan.txt', 'first');
