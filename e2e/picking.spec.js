@@ -6,7 +6,10 @@ import { picture } from './support/samples.js';
 
 async function choose(page, [opener, source], files) {
     await button(page, opener).click();
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, source).click()]);
+    const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        button(page, source).click(),
+    ]);
     await chooser.setFiles(files);
 }
 
@@ -20,13 +23,17 @@ test('D5: a large gallery photo is sent scaled down and upright', async ({ compa
     await expect(button(page, /Dock\.jpg/)).toBeVisible();
     await button(page, 'Send').click();
 
-    const sent = async () => (await colleague.list(`/conversations/${chat.id}/messages`))[0]?.attachmentId;
+    const sent = async () =>
+        (await colleague.list(`/conversations/${chat.id}/messages`))[0]?.attachmentId;
     await expect.poll(sent).toBeTruthy();
     const { bytes } = await colleague.must('GET', `/files/${await sent()}/content`);
     expect((await sharp(bytes).metadata()).autoOrient).toEqual({ width: 1536, height: 2048 });
 });
 
-test('a refused camera offers the settings, and an allowed one takes a photo', async ({ company, openApp }) => {
+test('a refused camera offers the settings, and an allowed one takes a photo', async ({
+    company,
+    openApp,
+}) => {
     const person = await company.hire();
     const page = await openApp(person, { path: 'documents', permissions: [] });
     const openCamera = async () => {
@@ -48,14 +55,21 @@ test('a refused camera offers the settings, and an allowed one takes a photo', a
     await expect.poll(() => person.list('/files')).toMatchObject([{ mime: 'image/jpeg' }]);
 });
 
-test('an upload queued offline outlives a reload, and two tabs send it once', async ({ company, openApp }) => {
+test('an upload queued offline outlives a reload, and two tabs send it once', async ({
+    company,
+    openApp,
+}) => {
     const person = await company.hire();
     const page = await openApp(person, { path: 'documents' });
     const context = page.context();
     const reconnect = await cutOffServer(context);
     await page.reload();
     const buffer = randomBytes(6 * 1024 * 1024);
-    await choose(page, ['Add', 'Files'], { name: 'Survey.bin', mimeType: 'application/octet-stream', buffer });
+    await choose(page, ['Add', 'Files'], {
+        name: 'Survey.bin',
+        mimeType: 'application/octet-stream',
+        buffer,
+    });
     await expect(text(page, /Waiting for a connection/)).toBeVisible();
 
     await page.reload();

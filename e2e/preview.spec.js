@@ -13,11 +13,17 @@ const visit = (page, address) =>
     }, `/app/${address}`);
 
 async function downloadBy(page, name) {
-    const [download] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
+    const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        button(page, name).click(),
+    ]);
     return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
 }
 
-test('D2: a PDF shows its page count, draws pages as they come, zooms and downloads', async ({ company, openApp }) => {
+test('D2: a PDF shows its page count, draws pages as they come, zooms and downloads', async ({
+    company,
+    openApp,
+}) => {
     const person = await company.hire();
     const [name, bytes] = ['Báo cáo 报告 #2, 50% + tax.pdf', await clausesPdf(60)];
     const file = await person.addFile(name, bytes);
@@ -46,11 +52,17 @@ test('D2: a PDF shows its page count, draws pages as they come, zooms and downlo
     expect(await downloadBy(page, 'Download')).toEqual({ name, bytes });
 });
 
-test('pictures, text, CSV and Office files are shown, and again offline', async ({ company, openApp }) => {
+test('pictures, text, CSV and Office files are shown, and again offline', async ({
+    company,
+    openApp,
+}) => {
     const person = await company.hire();
     const add = (...args) => person.addFile(...args);
     // No browser here can show a TIFF itself, just as Android cannot show every HEIC.
-    const photo = await add('Dock.tiff', await picture(400, 200).withMetadata({ orientation: 6 }).tiff().toBuffer());
+    const photo = await add(
+        'Dock.tiff',
+        await picture(400, 200).withMetadata({ orientation: 6 }).tiff().toBuffer(),
+    );
     const notes = await add('Notes.html', '<script>alert(1)</script>\nĐà Nẵng');
     const table = await add('Stock.csv', 'Item;Count\n"Pallet; blue";14\n');
     const letter = await add('Letter.docx', await wordFile('Dear colleagues'));
@@ -91,7 +103,10 @@ test('pictures, text, CSV and Office files are shown, and again offline', async 
     await expect(text(page, 'not yet', { exact: true })).toBeVisible();
 });
 
-test('a locked, damaged or unknown file says so, and still downloads', async ({ company, openApp }) => {
+test('a locked, damaged or unknown file says so, and still downloads', async ({
+    company,
+    openApp,
+}) => {
     const person = await company.hire();
     const page = await openApp(person);
     for (const [name, bytes, notice] of [
@@ -109,23 +124,29 @@ test('a locked, damaged or unknown file says so, and still downloads', async ({ 
 
 test("the viewer runs from file://, as in a phone's WebView", async ({ page }) => {
     const bytes = await clausesPdf(3);
-    await page.exposeFunction('readBase64', (start, end) => bytes.subarray(start, end).toString('base64'));
+    await page.exposeFunction('readBase64', (start, end) =>
+        bytes.subarray(start, end).toString('base64'),
+    );
     await page.addInitScript((length) => {
         // As Android's WebView delivers a message.
-        const post = (message) => document.dispatchEvent(new MessageEvent('message', { data: JSON.stringify(message) }));
+        const post = (message) =>
+            document.dispatchEvent(new MessageEvent('message', { data: JSON.stringify(message) }));
         window.heard = [];
         window.ReactNativeWebView = {
             async postMessage(json) {
                 const { type, start, end } = JSON.parse(json);
                 window.heard.push(JSON.parse(json));
                 if (type === 'ready') post({ type: 'open', length, initialPage: 'last' });
-                if (type === 'need') post({ type: 'bytes', start, base64: await window.readBase64(start, end) });
+                if (type === 'need')
+                    post({ type: 'bytes', start, base64: await window.readBase64(start, end) });
             },
         };
     }, bytes.length);
     await page.setViewportSize({ width: 390, height: 600 });
     const built = new URL('../app/dist/', import.meta.url);
-    const [viewer] = readFileSync(new URL('index.html', built), 'utf8').match(/assets\/\w+\/pdf-viewer\//);
+    const [viewer] = readFileSync(new URL('index.html', built), 'utf8').match(
+        /assets\/\w+\/pdf-viewer\//,
+    );
     await page.goto(new URL(`${viewer}index.html`, built).href);
     await expect(page.getByText('Clause 3')).toBeInViewport();
 

@@ -6,7 +6,8 @@ const CANCELLED = 'CANCELLED';
 export const isCancelled = (error) => error.code === CANCELLED;
 
 export function stopIfCancelled(signal) {
-    if (signal?.aborted) throw Object.assign(new Error('The transfer was stopped'), { code: CANCELLED });
+    if (signal?.aborted)
+        throw Object.assign(new Error('The transfer was stopped'), { code: CANCELLED });
 }
 
 function parseJson(text) {

@@ -44,7 +44,11 @@ export const DownloadProgress = ({ file }) => {
             <Type variant="detail" muted>
                 {byteSize(receivedBytes)} of {byteSize(sizeBytes)}
             </Type>
-            <ActionButton kind="text" title="Stop download" onPress={() => downloads.cancel(file.id)} />
+            <ActionButton
+                kind="text"
+                title="Stop download"
+                onPress={() => downloads.cancel(file.id)}
+            />
         </View>
     );
 };

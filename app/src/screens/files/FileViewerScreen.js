@@ -79,7 +79,13 @@ const Viewer = ({ id, version, onDetails }) => {
         <Page title="File">
             {failure?.code === OFFLINE ? (
                 // A photo that was seen in a chat but never opened is here in small.
-                <StoredImage fileId={id} label="Photo" resizeMode="contain" style={styles.photo} fallback={reason} />
+                <StoredImage
+                    fileId={id}
+                    label="Photo"
+                    resizeMode="contain"
+                    style={styles.photo}
+                    fallback={reason}
+                />
             ) : (
                 reason
             )}

@@ -1,4 +1,12 @@
-import { loaded, native, openLink, press, signIn, type, withSampleServer } from '../support/wholeApp.js';
+import {
+    loaded,
+    native,
+    openLink,
+    press,
+    signIn,
+    type,
+    withSampleServer,
+} from '../support/wholeApp.js';
 import { createHash, randomBytes } from 'node:crypto';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../../src/App.js';
@@ -43,25 +51,37 @@ function addressOf({ name, path }) {
     });
 }
 
-test.each(['member', 'admin'])('every screen opens by its link, for a signed-in %s', async (role) => {
-    await signIn(sample[role]);
-    for (const route of [...tabs, ...stackScreens]) {
-        await openLink(addressOf(route));
-        await waitFor(() => screen.UNSAFE_getByType(route.component));
-        await loaded();
-        expect([route.name, faults, screen.queryByText('This screen stopped working')]).toEqual([route.name, [], null]);
-        await openLink('chats');
-    }
-});
+test.each(['member', 'admin'])(
+    'every screen opens by its link, for a signed-in %s',
+    async (role) => {
+        await signIn(sample[role]);
+        for (const route of [...tabs, ...stackScreens]) {
+            await openLink(addressOf(route));
+            await waitFor(() => screen.UNSAFE_getByType(route.component));
+            await loaded();
+            expect([route.name, faults, screen.queryByText('This screen stopped working')]).toEqual(
+                [route.name, [], null],
+            );
+            await openLink('chats');
+        }
+    },
+);
 
 test('a person signs in, chats and uploads a file, and their colleague gets both', async () => {
     const { member, manager, url } = sample;
     const asManager = async (route, body) => {
-        const headers = { authorization: `Bearer ${manager.accessToken}`, 'content-type': 'application/json' };
+        const headers = {
+            authorization: `Bearer ${manager.accessToken}`,
+            'content-type': 'application/json',
+        };
         const method = body ? 'POST' : 'GET';
         return (await fetch(url + route, { method, headers, body: JSON.stringify(body) })).json();
     };
-    const { id } = await asManager('/conversations', { memberIds: [member.id], isGroup: true, title: 'Dock 2' });
+    const { id } = await asManager('/conversations', {
+        memberIds: [member.id],
+        isGroup: true,
+        title: 'Dock 2',
+    });
     const messages = `/conversations/${id}/messages`;
     const latest = async () => (await asManager(messages)).items.at(-1);
 
@@ -75,8 +95,12 @@ test('a person signs in, chats and uploads a file, and their colleague gets both
     await screen.findByText(/Send me the note/);
 
     const content = randomBytes(5 * 1024 * 1024);
-    native.RNDocumentPicker.pick.mockResolvedValue([{ uri: 'content://note', name: 'Phiếu giao.bin', type: null, size: content.length }]);
-    native.RNDocumentPicker.keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: leaveInCache('picked.bin', content) }]);
+    native.RNDocumentPicker.pick.mockResolvedValue([
+        { uri: 'content://note', name: 'Phiếu giao.bin', type: null, size: content.length },
+    ]);
+    native.RNDocumentPicker.keepLocalCopy.mockResolvedValue([
+        { status: 'success', localUri: leaveInCache('picked.bin', content) },
+    ]);
     await press('Attach');
     await press('Files');
     await screen.findByText('Phiếu giao.bin');

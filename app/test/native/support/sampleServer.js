@@ -7,6 +7,10 @@ const server = await startTestServer();
 process.on('disconnect', server.stop);
 
 const { people, samples } = await fillSampleCompany(server);
-const [admin, manager, member] = people.map(({ id, credentials, accessToken }) => ({ id, credentials, accessToken }));
+const [admin, manager, member] = people.map(({ id, credentials, accessToken }) => ({
+    id,
+    credentials,
+    accessToken,
+}));
 const ids = Object.entries(samples).map(([route, { params }]) => [route, params?.id]);
 process.send({ url: server.url, admin, manager, member, ids: Object.fromEntries(ids) });

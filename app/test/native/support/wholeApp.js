@@ -8,8 +8,13 @@ import { act, configure, fireEvent, screen, waitFor } from '@testing-library/rea
 import { Linking } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-keyboard-controller', () =>
+    require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
 configure({ asyncUtilTimeout: 30_000 });
 
 export { native };
@@ -20,9 +25,13 @@ export function withSampleServer() {
     let child;
     beforeAll(async () => {
         child = fork(path.join(__dirname, 'sampleServer.js'), { execArgv: [] });
-        const died = once(child, 'exit').then(() => Promise.reject(new Error('The server stopped')));
+        const died = once(child, 'exit').then(() =>
+            Promise.reject(new Error('The server stopped')),
+        );
         Object.assign(sample, (await Promise.race([once(child, 'message'), died]))[0]);
-        await native.RNAsyncStorage.setValues('device', [{ key: 'serverUrl', value: JSON.stringify(sample.url) }]);
+        await native.RNAsyncStorage.setValues('device', [
+            { key: 'serverUrl', value: JSON.stringify(sample.url) },
+        ]);
     });
     afterAll(() => {
         child.disconnect();
@@ -36,7 +45,8 @@ export async function press(name, role = 'button') {
     await act(async () => fireEvent.press(control));
 }
 
-export const type = async (label, words) => fireEvent.changeText(await screen.findByLabelText(label), words);
+export const type = async (label, words) =>
+    fireEvent.changeText(await screen.findByLabelText(label), words);
 
 export async function signIn({ credentials }) {
     await type('Company code', credentials.companyCode);
@@ -52,4 +62,5 @@ export function openLink(address) {
     return act(async () => hear({ url: `employeeworkflow://app/${address}` }));
 }
 
-export const loaded = () => waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
+export const loaded = () =>
+    waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
