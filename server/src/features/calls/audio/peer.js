@@ -8,7 +8,7 @@ const OPUS_PROFILE = 'minptime=10;useinbandfec=1';
 // A voice takes 50 packets a second, and at most 100; the rest is room for bursts.
 const MAX_PACKETS_PER_SECOND = 400;
 const CANDIDATE = /^a=(candidate:(?:\S+ ){4})(\S+)(.*)/gm;
-const CANDIDATE_LINES = /^\s*a=(candidate|end-of-candidates).*\r?\n?/gm;
+const CANDIDATE_LINES = /^a=(candidate|end-of-candidates).*\r?\n?/gm;
 
 function opusLine(mid, direction) {
     const line = new Audio(mid, direction);
