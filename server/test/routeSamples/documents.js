@@ -44,7 +44,6 @@ export default async function samples({ member, manager, SECRET }) {
         'POST /files/:id/versions/:version/restore': { params: { id: file.id, version: 1 } },
         'POST /files/:id/activity': { ...ofFile, body: { action: 'opened' } },
         'GET /files/:id/confirmations': ofFile,
-        'POST /files/:id/confirmations': { ...ofFile, body: { version: 1 } },
         'GET /folders': { query: { parentId: folder.id } },
         'POST /folders': { body: { name: 'taken', parentId: folder.id } },
         'GET /folders/:id/files': ofFolder,

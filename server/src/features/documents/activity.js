@@ -1,12 +1,10 @@
-import { hasRole, STALE_VERSION } from '../../../../domain/documents.js';
-import { conflict } from '../../../../domain/errors.js';
+import { hasRole } from '../../../../domain/documents.js';
 import { inChunks } from '../../infra/database/dialect.js';
 import { selectPage } from '../../infra/database/paging.js';
 import { inTransaction } from '../../infra/database/transaction.js';
 import { newId, now } from '../../infra/ids.js';
 import { announceTo } from './announce.js';
-import { requireDocument, requireItem } from './records.js';
-import { changeTree } from './tree.js';
+import { requireItem, traceItem } from './records.js';
 
 const REPEAT_MS = 10 * 60_000;
 const SHOWN_TO_VIEWERS = ['added', 'versionAdded', 'versionRestored', 'confirmed'];
@@ -71,23 +69,16 @@ const selectConfirmations = (db, fileId) =>
         .select(['id', 'actorId as userId', 'version', 'at'])
         .where((eb) => eb.and({ itemId: fileId, action: 'confirmed' }));
 
-/** Records, once, that the actor confirms the version that they read, if it is still current. */
-export const confirmVersion = (context, actor, id, version, db = context.db) =>
-    changeTree(db, actor.companyId, async (tx) => {
-        const file = await requireDocument(tx, actor, 'file', id);
-        const own = selectConfirmations(tx, id).where((eb) =>
-            eb.and({ actorId: actor.id, version }),
-        );
-        const earlier = await own.executeTakeFirst();
-        if (earlier) return earlier;
-        if (version !== file.version) {
-            throw conflict('This is not the newest version. Read that first.', STALE_VERSION);
-        }
-        await logActivity(tx, actor, 'confirmed', id, { version });
-        const { grants } = await requireItem(tx, actor, 'file', id);
-        await announceTo(context, tx, actor.companyId, grants);
-        return own.executeTakeFirstOrThrow();
-    });
+/** Kept with the document, so that it outlives the message that asked for it. */
+export async function logConfirmation(context, tx, actor, { id, version }) {
+    const item = await traceItem(tx, actor, id);
+    const earlier = await selectConfirmations(tx, id)
+        .where((eb) => eb.and({ actorId: actor.id, version }))
+        .executeTakeFirst();
+    if (!item?.role || earlier) return;
+    await logActivity(tx, actor, 'confirmed', id, { version });
+    await announceTo(context, tx, actor.companyId, item.grants);
+}
 
 export async function listConfirmations({ db }, actor, id, paging) {
     await requireItem(db, actor, 'file', id);

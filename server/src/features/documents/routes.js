@@ -13,7 +13,7 @@ import { id, idParams, pageQuery } from '../../../../domain/fields.js';
 import { fileName, versionInUrl, versionNumber } from '../../../../domain/files.js';
 import { getFileVersion } from '../files/access.js';
 import { sendAsDownload } from '../files/send.js';
-import { confirmVersion, listActivity, listConfirmations, logReading } from './activity.js';
+import { listActivity, listConfirmations, logReading } from './activity.js';
 import { createFolder } from './add.js';
 import { copyItem } from './copy.js';
 import { explainAccess, grantAccess, revokeAccess } from './grants.js';
@@ -122,11 +122,6 @@ function fileRoutes(app, context) {
         '/files/:id/confirmations',
         aboutOne('Who confirmed which version', paged),
         ({ actor, params, query }) => listConfirmations(context, actor, params.id, query),
-    );
-    app.post(
-        '/files/:id/confirmations',
-        aboutOne('Confirm the current version', { body: z.object({ version: versionNumber }) }),
-        ({ actor, params, body }) => confirmVersion(context, actor, params.id, body.version),
     );
 }
 

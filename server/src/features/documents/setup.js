@@ -1,4 +1,4 @@
-import { logReading } from './activity.js';
+import { logConfirmation, logReading } from './activity.js';
 import { addDocument } from './add.js';
 import { addDocumentsSync, announceTo } from './announce.js';
 import { createGroupFolder, followMembers, renameGroupFolder } from './groups.js';
@@ -17,6 +17,7 @@ export function setup(context) {
             (err) => log.warn({ err }, 'could not record that a document was read'),
         );
     });
+    hooks.add('file:confirmed', (tx, actor, file) => logConfirmation(context, tx, actor, file));
     hooks.add('file:processed', async (tx, { id, companyId, purpose, createdById }) => {
         if (purpose !== 'document') return;
         const { grants } = await traceItem(tx, { id: createdById, companyId }, id);
