@@ -35,7 +35,9 @@ export function register({ group }) {
                 (context) => importFolder(context, folder, options),
             );
             const left = inTrash ? `, ${inTrash} left in the trash` : '';
-            console.log(`Files and folders: ${added} added, ${updated} updated, ${unchanged} unchanged${left}`);
+            console.log(
+                `Files and folders: ${added} added, ${updated} updated, ${unchanged} unchanged${left}`,
+            );
             for (const { source, reason } of refused) console.error(`${source}: ${reason}`);
             if (refused.length) throw new Error(`${refused.length} could not be imported`);
         });

@@ -60,7 +60,11 @@ const ACTIONS = {
         const to = pick([...people.filter((other) => other !== person), group, 'everyone'], first);
         const role = pick(['viewer', 'editor'], second);
         if (to === item.group) return;
-        const body = { role, [to === group ? 'conversationId' : 'userId']: to.id, everyone: !to.id };
+        const body = {
+            role,
+            [to === group ? 'conversationId' : 'userId']: to.id,
+            everyone: !to.id,
+        };
         const isAllowed =
             model.may(person, item, 'owner') && (to !== group || group.members.includes(person));
         const grant = await attempt(isAllowed, person, 'POST', `${routeOf(item)}/grants`, body);
@@ -91,7 +95,8 @@ const ACTIONS = {
         const gainers = readers().filter((other) => !before.includes(other));
         const toldOf = (side) => told[side].map(({ userId }) => userId).sort();
         if (told.everyone !== 'loses') assert.deepEqual(toldOf('losses'), idsOf(losers));
-        if (told.everyone !== 'gains') assert.ok(gainers.every(({ id }) => toldOf('gains').includes(id)));
+        if (told.everyone !== 'gains')
+            assert.ok(gainers.every(({ id }) => toldOf('gains').includes(id)));
     },
     async trash({ model }, person, item) {
         const wasShown = model.may(person, item, 'viewer');
@@ -99,7 +104,14 @@ const ACTIONS = {
         if (isDone && wasShown) item.trashed = true;
     },
     async restore({ model }, person, item) {
-        if (await attempt(model.mayRestore(person, item), person, 'POST', `${routeOf(item)}/restore`)) {
+        if (
+            await attempt(
+                model.mayRestore(person, item),
+                person,
+                'POST',
+                `${routeOf(item)}/restore`,
+            )
+        ) {
             for (const each of model.lineOf(item)) each.trashed = false;
         }
     },

@@ -12,10 +12,12 @@ export function createModel() {
     function rankOf(person, item) {
         const line = lineOf(item);
         const [{ owner, group }] = line;
-        const reaches = ({ to }) => to === 'everyone' || to === person || to.members?.includes(person);
+        const reaches = ({ to }) =>
+            to === 'everyone' || to === person || to.members?.includes(person);
         const roles = line.flatMap(({ grants }) => grants.filter(reaches).map(({ role }) => role));
         if (owner === person) roles.push('owner');
-        if (group?.members.includes(person)) roles.push(group.admin === person ? 'owner' : 'editor');
+        if (group?.members.includes(person))
+            roles.push(group.admin === person ? 'owner' : 'editor');
         return Math.max(0, ...roles.map((role) => RANKS[role]));
     }
     const has = (person, item, role) => rankOf(person, item) >= RANKS[role];

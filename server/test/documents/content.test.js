@@ -109,7 +109,10 @@ test('a selfie or signature goes nowhere else', async () => {
         const message = { kind: 'image', body: '', attachmentId: id };
         await refused(ann.request('POST', `/conversations/${group.id}/messages`, message), 422);
         await refused(ann.request('POST', `/files/${id}/copy`), 422);
-        await refused(ann.request('POST', `/files/${id}/grants`, { role: 'viewer', everyone: true }), 404);
+        await refused(
+            ann.request('POST', `/files/${id}/grants`, { role: 'viewer', everyone: true }),
+            404,
+        );
     }
 });
 

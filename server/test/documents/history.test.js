@@ -44,8 +44,15 @@ test('restoring an old version makes a new one, and viewers get only the current
     await addVersion(editor, file, 'two');
     assert.equal((await editor.post(`/files/${file.id}/versions/1/restore`)).version, 3);
     const versions = async (who) =>
-        (await who.list(`/files/${file.id}/versions`)).map((each) => [each.version, each.restoredFrom]);
-    assert.deepEqual(await versions(editor), [[3, 1], [2, null], [1, null]]);
+        (await who.list(`/files/${file.id}/versions`)).map((each) => [
+            each.version,
+            each.restoredFrom,
+        ]);
+    assert.deepEqual(await versions(editor), [
+        [3, 1],
+        [2, null],
+        [1, null],
+    ]);
     assert.deepEqual(await versions(viewer), [[3, 1]]);
     assert.equal(String(await bytesOf(viewer, file)), 'one');
     assert.equal(String(await bytesOf(editor, file, '?version=2')), 'two');

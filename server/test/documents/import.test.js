@@ -15,12 +15,26 @@ test('documents import brings in a tree beside a running server, and can be run 
     const { admin, code } = await server.company();
     const inTree = (name) => path.join(scratch, 'Archive', name);
     const run = () =>
-        runCommand(server.settings, ['documents', 'import', inTree(''), '--company', code, '--owner', 'chief']);
+        runCommand(server.settings, [
+            'documents',
+            'import',
+            inTree(''),
+            '--company',
+            code,
+            '--owner',
+            'chief',
+        ]);
 
     await mkdir(inTree('2027/Empty'), { recursive: true });
     // The first two are different names on disk, and one name to us.
-    const texts = { 'a\nb.txt': 'one', 'a b.txt': 'two', '2027/Hợp đồng.txt': 'draft', 'big.bin': '' };
-    for (const [name, text] of Object.entries(texts)) await writeFile(inTree(name.normalize('NFD')), text);
+    const texts = {
+        'a\nb.txt': 'one',
+        'a b.txt': 'two',
+        '2027/Hợp đồng.txt': 'draft',
+        'big.bin': '',
+    };
+    for (const [name, text] of Object.entries(texts))
+        await writeFile(inTree(name.normalize('NFD')), text);
     await truncate(inTree('big.bin'), MAX_UPLOAD_BYTES + 1);
     await symlink(scratch, inTree('loop'));
 
@@ -30,7 +44,10 @@ test('documents import brings in a tree beside a running server, and can be run 
     assert.match(first.err, /big\.bin: A file can be at most 50 MB\n.*loop: Links/);
     const [top] = await admin.list('/folders');
     const [year, trashed, renamed] = await admin.list(`/documents?folderId=${top.id}`);
-    assert.deepEqual([top, trashed, renamed].map(({ name }) => name), ['Archive', 'a b (2).txt', 'a b.txt']);
+    assert.deepEqual(
+        [top, trashed, renamed].map(({ name }) => name),
+        ['Archive', 'a b (2).txt', 'a b.txt'],
+    );
     assert.deepEqual(await namesIn(admin, { folderId: year.id }), ['Empty', 'Hợp đồng.txt']);
 
     await admin.delete(`/files/${trashed.id}`);

@@ -30,7 +30,8 @@ test('D4: only the shared folder is found, and after a revoke the device must dr
     const file = await ann.addFile('a.txt', 'quarterly figures', { folderId: open.id });
     const hidden = await ann.addFile('b.txt', 'quarterly salaries', { folderId: closed.id });
     const grant = await share(ann, open, bob);
-    const found = async (who) => (await who.list('/search?type=file&q=quarterly')).map(({ id }) => id);
+    const found = async (who) =>
+        (await who.list('/search?type=file&q=quarterly')).map(({ id }) => id);
     await eventually(async () => (await found(ann)).length === 2);
     const sync = deviceOf(bob);
     await sync();

@@ -60,12 +60,18 @@ test('identical bytes are stored once, and count in full for each who adds them'
     assert.deepEqual(await ann.get('/storage'), { ownBytes: KB, trashBytes: KB });
     const { usedBytes, byPurpose, byPerson } = await admin.get('/storage');
     assert.deepEqual([usedBytes, byPurpose], [3 * KB, { chat: KB, document: 2 * KB }]);
-    assert.deepEqual(byPerson.map((person) => person.bytes), [KB, KB]);
+    assert.deepEqual(
+        byPerson.map((person) => person.bytes),
+        [KB, KB],
+    );
 });
 
 test('the quota refuses early, holds against racing uploads and copies, and frees again', async () => {
     const { admin } = await server.company();
-    const ids = [await admin.upload(randomBytes(600 * KB)), await admin.upload(randomBytes(600 * KB))];
+    const ids = [
+        await admin.upload(randomBytes(600 * KB)),
+        await admin.upload(randomBytes(600 * KB)),
+    ];
     const save = (uploadId) => admin.request('POST', '/files', { uploadId, name: uploadId });
     const replies = await Promise.all(ids.map(save));
     const loser = replies.findIndex(({ status }) => status !== 200);
@@ -122,14 +128,20 @@ test('the sweep takes what is abandoned, and nothing in use', async () => {
     await sweepAfter(2);
     const stored = await storedHashes();
     const texts = ['old version', 'new version', 'in the trash', 'sent', 'deleted', 'unsent'];
-    assert.deepEqual(texts.filter((text) => stored.includes(sha256(text))), texts.slice(0, 4));
+    assert.deepEqual(
+        texts.filter((text) => stored.includes(sha256(text))),
+        texts.slice(0, 4),
+    );
 });
 
 test('bytes that are stored again just before their sweep survive it', async () => {
     const { blobs, db } = server.context;
     const blob = await blobs.put(Buffer.from('loose'));
     await sweepStorage(server.context);
-    await db.updateTable('looseBlobs').set({ noticedAt: daysAgo(2) }).execute();
+    await db
+        .updateTable('looseBlobs')
+        .set({ noticedAt: daysAgo(2) })
+        .execute();
     await blobs.put(Buffer.from('loose'));
     await sweepStorage(server.context);
     assert.equal(String(await blobs.readAll(blob.sha256)), 'loose');

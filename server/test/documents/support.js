@@ -53,4 +53,6 @@ export const sendChunk = (person, id, offset, bytes) =>
     person.request('PATCH', `/uploads/${id}`, bytes, chunkHeaders(offset));
 
 export const offsetOf = async (person, id) =>
-    Number((await person.must('HEAD', `/uploads/${id}`, undefined, TUS)).headers.get('upload-offset'));
+    Number(
+        (await person.must('HEAD', `/uploads/${id}`, undefined, TUS)).headers.get('upload-offset'),
+    );

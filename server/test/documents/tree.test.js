@@ -85,7 +85,7 @@ test('every order pages with folders first, and neither repeats nor skips', asyn
     for (const [order, expected] of Object.entries(orders)) {
         for (const limit of [1, 2, 3, 5]) {
             const pages = [await ann.get(`/documents?${order}&limit=${limit}`)];
-            for (let cursor; (cursor = pages.at(-1).nextCursor); ) {
+            for (let cursor; (cursor = pages.at(-1).nextCursor);) {
                 pages.push(await ann.get(`/documents?${order}&limit=${limit}&cursor=${cursor}`));
             }
             const names = pages.flatMap(({ items }) => items.map(({ name }) => name));
@@ -111,7 +111,10 @@ test('a copy has the current versions, and none of the shares or trash', async (
     const [form] = await ann.list(`/folders/${copy.id}/files`);
     assert.deepEqual([form.version, String(await bytesOf(ann, form))], [1, 'new']);
     const path = await ann.list(`/files/${form.id}/path`);
-    assert.deepEqual(path.map(({ name }) => name), ['Kit (2)', 'Forms']);
+    assert.deepEqual(
+        path.map(({ name }) => name),
+        ['Kit (2)', 'Forms'],
+    );
     assert.equal(await bob.status('GET', `/files/${form.id}`), 404);
     await refused(ann.request('POST', `/folders/${top.id}/copy`, { parentId: inner.id }), 422);
 });
@@ -123,7 +126,8 @@ test('Recent and Starred are per person, and forget what is out of reach', async
     const grant = await share(ann, first, bob);
     await bytesOf(bob, first);
     assert.equal((await bob.put(`/files/${first.id}/star`, { starred: true })).starred, true);
-    const places = (who) => Promise.all(['recent', 'starred'].map((place) => namesIn(who, { place })));
+    const places = (who) =>
+        Promise.all(['recent', 'starred'].map((place) => namesIn(who, { place })));
 
     assert.deepEqual(await places(ann), [['second.txt', 'first.txt'], []]);
     assert.deepEqual(await places(bob), [['first.txt'], ['first.txt']]);
