@@ -97,8 +97,9 @@ function markEmphasis(canvas) {
 const KEYS = ['bold', 'italic', 'code', 'href', 'mention'];
 
 /**
- * A message as runs of `{text, bold?, italic?, code?, href?, mention?}`. A link always shows its own
- * address, and `mentions` are the `{start, end, userId}` to mark. Everything else stays as typed.
+ * A message as runs of `{text, bold?, italic?, code?, href?, mention?}`. A link always shows its
+ * own address, and `mentions` are the `{start, end, userId}` to mark. Everything else stays as
+ * typed.
  */
 export function parseMarkup(text, mentions = []) {
     const canvas = createCanvas(text);

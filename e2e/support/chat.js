@@ -46,15 +46,18 @@ const withPath = (conversation) => ({
     say: (person, body, details) => api.say(person, conversation, body, details),
 });
 
-/** A group made through the API, with its screen's `path`. `say(person, body, details?)` posts to it. */
+/**
+ * A group made through the API, with its screen's `path`. `say(person, body, details?)` posts to
+ * it.
+ */
 export const makeGroup = (admin, title, members, rules) =>
     api.createGroup(admin, members, { title, ...rules }).then(withPath);
 
 export const makeDirect = (person, colleague) => api.openDirect(person, colleague).then(withPath);
 
 /**
- * From the next page load, the app itself still loads, as it does on a phone, but reaches no server.
- * The returned function ends that.
+ * From the next page load, the app itself still loads, as it does on a phone, but reaches no
+ * server. The returned function ends that.
  */
 export async function cutOffServer(context) {
     let isCut = true;

@@ -18,7 +18,8 @@ function lengthProblem(text) {
 
 /**
  * What is being written in a conversation. All but the staged attachments is in its saved draft:
- * `{text, replyToId?, asksConfirmation?, edit?: {id, key, text}}`. An edit leaves the rest as it was.
+ * `{text, replyToId?, asksConfirmation?, edit?: {id, key, text}}`. An edit leaves the rest as it
+ * was.
  */
 export function useComposer(conversation, onSend) {
     const { id } = conversation;

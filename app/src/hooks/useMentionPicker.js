@@ -6,7 +6,9 @@ import { useWorkspace } from './useWorkspace.js';
 
 const MOST_SHOWN = 20;
 
-/** Offers a group's members after an "@". Each choice is `{id, person?}`; `EVERYONE` has no person. */
+/**
+ * Offers a group's members after an "@". Each choice is `{id, person?}`; `EVERYONE` has no person.
+ */
 export function useMentionPicker({ isGroup, memberIds }, { text, type }) {
     const { people, userId } = useWorkspace();
     const [typed, setTyped] = useState(null);

@@ -16,7 +16,10 @@ function searchDevice(chat, query, conversationId) {
         });
 }
 
-/** Messages that fit `query`, as a `RecordList`'s props; `fromDevice` if the server was out of reach. */
+/**
+ * Messages that fit `query`, as a `RecordList`'s props; `fromDevice` if the server was out of
+ * reach.
+ */
 export function useMessageSearch(query, conversationId) {
     const { chat } = useWorkspace();
     const online = useOnline();

@@ -8,7 +8,9 @@ const NEEDS_CONNECTION =
 export const mayOfferAccess = (file, conversation) =>
     mayShare(file) && file.conversationId !== conversation.id;
 
-/** A function that sends a document as a live link, after the grant if its owner chose to give one. */
+/**
+ * A function that sends a document as a live link, after the grant if its owner chose to give one.
+ */
 export function useSendDocument() {
     const { chat, connection, documents, http } = useWorkspace();
 

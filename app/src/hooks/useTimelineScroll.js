@@ -13,7 +13,10 @@ const FEW = 4;
 
 const newestSeq = (rows) => rows.reduce((seq, { message }) => Math.max(seq, message.seq), 0);
 
-/** The rows that have left the top of the list's window, those above its foot, and the edges' nearness. */
+/**
+ * The rows that have left the top of the list's window, those above its foot, and the edges'
+ * nearness.
+ */
 function measure(list, rows) {
     const top = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
     const foot = top + list.getWindowSize().height;
@@ -31,7 +34,8 @@ function measure(list, rows) {
 
 /**
  * Keeps a list of messages at its end while the reader is there, and reports what they have seen.
- * `start` is that of its place. `onBacklog` is called in place of following when they would be carried past unread messages.
+ * `start` says how the list was entered, as in `useTimeline`. `onBacklog` is called in place of
+ * following when they would be carried past unread messages.
  */
 export function useTimelineScroll(props) {
     const { chat, userId } = useWorkspace();

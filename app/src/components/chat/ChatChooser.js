@@ -22,7 +22,10 @@ const NO_MATCH = {
     text: 'Try the start of a name.',
 };
 
-/** Ticks chats and colleagues, then calls `onSend(conversation)` for each. `children` go at the foot. */
+/**
+ * Ticks chats and colleagues, then calls `onSend(conversation)` for each. `children` go at the
+ * foot.
+ */
 export const ChatChooser = ({ title, onSend, onClose, children }) => {
     const { chat } = useWorkspace();
     const online = useOnline();

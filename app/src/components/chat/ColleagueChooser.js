@@ -7,7 +7,10 @@ import { PeopleList } from '../people/PeopleList.js';
 
 const NAMES_SHOWN = 6;
 
-/** The directory with ticks for a `useSelection`. `children` are the buttons shown once one is ticked. */
+/**
+ * The directory with ticks for a `useSelection`. `children` are the buttons shown once one is
+ * ticked.
+ */
 export const ColleagueChooser = ({ include, selection: { ids, setIds, toggle }, children }) => {
     const eligible = usePeople().filter(include);
     const chosen = new Set(ids);

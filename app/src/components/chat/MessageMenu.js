@@ -24,7 +24,10 @@ function taskFrom(message) {
     return { title, ...(title !== message.body && { description: message.body }) };
 }
 
-/** All that can be done with one message. `onChoose` gets 'reply', 'edit', 'forward', 'save' or 'info'. */
+/**
+ * All that can be done with one message. `onChoose` gets 'reply', 'edit', 'forward', 'save' or
+ * 'info'.
+ */
 export const MessageMenu = ({ message, conversation, onChoose, onClose }) => {
     const navigation = useNavigation();
     const { chat } = useWorkspace();

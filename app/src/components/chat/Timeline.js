@@ -19,7 +19,9 @@ const HIGHLIGHT_MS = 2500;
 const keyOf = ({ message }) => message.key;
 const typeOf = ({ message }) => message.kind;
 
-/** Loads the page beyond one edge of the window; a failure lasts until a retry or a reconnection. */
+/**
+ * Loads the page beyond one edge of the window; a failure lasts until a retry or a reconnection.
+ */
 function useEdge(hasMore, loadPage) {
     const online = useOnline();
     const [failed, setFailed] = useState(false);
@@ -48,7 +50,9 @@ const Edge = ({ failed, load, what, style }) => (
     </View>
 );
 
-/** One visit to a `useTimeline`. Its `ref` has `toLatest()`, and `reveal(id)`: false if not loaded. */
+/**
+ * One visit to a `useTimeline`. Its `ref` has `toLatest()`, and `reveal(id)`: false if not loaded.
+ */
 export const Timeline = ({ ref, conversation, timeline }) => {
     const { chat } = useWorkspace();
     const { id, isGroup, unreadCount } = conversation;

@@ -1,15 +1,24 @@
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LiveCallBanner } from '../../components/calls/LiveCallBanner.js';
 import { ConversationBody } from '../../components/chat/ConversationBody.js';
 import { KnownConversation } from '../../components/chat/KnownConversation.js';
 import { Page } from '../../components/ui/Page.js';
-import { useConversationTitle, usePresenceLine, useTypingLine } from '../../hooks/useChat.js';
+import { useCallAction } from '../../hooks/useCallAction.js';
+import {
+    useConversationTitle,
+    usePostingBar,
+    usePresenceLine,
+    useTypingLine,
+} from '../../hooks/useChat.js';
 
 const ConversationPage = ({ conversation, navigation, children }) => {
     const { id } = conversation;
     const typing = useTypingLine(conversation);
     const presence = usePresenceLine(conversation);
+    const call = useCallAction(id);
+    const isClosed = usePostingBar(conversation);
     const info = {
         icon: 'information-outline',
         label: 'Chat info',
@@ -20,8 +29,9 @@ const ConversationPage = ({ conversation, navigation, children }) => {
         <Page
             title={useConversationTitle(conversation)}
             subtitle={typing ?? presence}
-            actions={[info]}
+            actions={[!isClosed && call, info]}
         >
+            <LiveCallBanner conversationId={id} />
             {children}
         </Page>
     );
