@@ -11,7 +11,7 @@ import { useWorkspace } from './useWorkspace.js';
  * Putting things in a location: `upload(picked, to?)`, whether it `takesFiles`, and if it takes
  * anything, its `main` button and the `first` one for when it is empty. `show` is that of a `useSheet`.
  */
-export function useAdding(location, folder, show) {
+export function useAdding({ location, folder, show, onQueued }) {
     const { documents } = useWorkspace();
     const navigation = useNavigation();
     const me = useMe();
@@ -23,6 +23,7 @@ export function useAdding(location, folder, show) {
                 .add(file, to)
                 .catch((error) => toast.error(`${quoted(file.name)}: ${error.message}`));
         }
+        onQueued();
     }
 
     const newFolder = {

@@ -19,7 +19,7 @@ export function useListing(location) {
     }, [listing, location, order]);
 
     return {
-        folder: listing?.folder,
+        folder: listing || failure?.status === 404 ? listing?.folder : listings.foresee(location),
         hasMore: Boolean(listing?.nextCursor || listing?.isCut),
         failure,
         list: {

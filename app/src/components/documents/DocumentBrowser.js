@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useAdding } from '../../hooks/useAdding.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
@@ -10,22 +10,23 @@ import { useItemSelection } from '../../hooks/useItemSelection.js';
 import { useUploadTrouble } from '../../hooks/useUploadTrouble.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { isPlace } from '../../stores/documents/locations.js';
+import { space } from '../../theme/index.js';
 import { Spinner } from '../common/Spinner.js';
 import { Type } from '../common/Type.js';
 import { DropZone } from '../files/DropZone.js';
 import { AddButton } from '../ui/AddButton.js';
 import { Page } from '../ui/Page.js';
-import { Breadcrumbs, trailTo } from './Breadcrumbs.js';
+import { trailTo } from './Breadcrumbs.js';
 import { BrowserMenu } from './BrowserMenu.js';
 import { DocumentSearchBox } from './DocumentSearchBox.js';
 import { ItemList } from './ItemList.js';
+import { LocationBar } from './LocationBar.js';
 import { PendingCard } from './PendingCard.js';
 import { emptyLook, NO_MATCHES } from './places.js';
-import { isSharedPlace, PlaceTabs, SharedPills } from './PlaceTabs.js';
+import { PlaceTabs } from './PlaceTabs.js';
 import { SearchFilters } from './SearchFilters.js';
 import { SelectionBar } from './SelectionBar.js';
 import { SignaturesDue } from './SignaturesDue.js';
-import { SortButton } from './SortButton.js';
 
 const LOST = {
     icon: 'folder-lock-outline',
@@ -70,7 +71,9 @@ export const DocumentBrowser = ({ location, onGo, isTab }) => {
 
     const selection = useItemSelection(shown.items, scope);
     const actions = useDocumentActions({ onGo: go, onDone: selection.end });
-    const adding = useAdding(location, folder, actions.show);
+    const listView = useRef(null);
+    const showUploads = () => listView.current?.scrollToTop({ animated: true });
+    const adding = useAdding({ location, folder, show: actions.show, onQueued: showUploads });
     const trouble = useUploadTrouble();
 
     const above = trail.length ? trail[trail.length - 2]?.id : 'mine';
@@ -111,17 +114,10 @@ export const DocumentBrowser = ({ location, onGo, isTab }) => {
                 action: { title: 'Go to My files', onPress: () => go('mine') },
             },
         }),
+        contentContainerStyle: styles.contents,
         ListFooterComponent: hasMore ? <MoreToCome failure={failure} /> : null,
         header: (
             <>
-                <View style={styles.toolbar}>
-                    {isSharedPlace(location) ? (
-                        <SharedPills location={location} onGo={go} />
-                    ) : (
-                        <Breadcrumbs trail={trail} current={location} onGo={go} />
-                    )}
-                    {location !== 'recent' && <SortButton />}
-                </View>
                 {isPlace(location) && <SignaturesDue />}
                 <PendingCard location={location} onRetry={trouble.retry} />
             </>
@@ -132,6 +128,7 @@ export const DocumentBrowser = ({ location, onGo, isTab }) => {
         <Page {...header} onBack={onBack}>
             {isTab && <PlaceTabs place={trail[0]?.id} onGo={go} />}
             <DocumentSearchBox value={text} onChange={setText} />
+            {!isSearching && <LocationBar location={location} trail={trail} onGo={go} />}
             <DropZone
                 disabled={!adding.takesFiles || isSearching}
                 label={`Drop files into ${trail[trail.length - 1]?.name}`}
@@ -139,6 +136,7 @@ export const DocumentBrowser = ({ location, onGo, isTab }) => {
             >
                 <ItemList
                     key={scope}
+                    ref={listView}
                     {...shown}
                     {...(isSearching ? results : contents)}
                     grid={grid && !isSearching}
@@ -157,12 +155,6 @@ export const DocumentBrowser = ({ location, onGo, isTab }) => {
 };
 
 const styles = StyleSheet.create({
-    toolbar: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        minHeight: 44,
-        marginVertical: -8,
-    },
+    contents: { paddingHorizontal: space.page, paddingBottom: 96 },
     more: { padding: 16 },
 });

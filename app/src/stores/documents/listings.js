@@ -1,5 +1,5 @@
 import { MAX_PAGE_SIZE } from '../../../../domain/limits.js';
-import { isPlace } from './locations.js';
+import { isPlace, locationOf } from './locations.js';
 import { createSavedListings } from './savedListings.js';
 
 const PAGE_SIZE = 100;
@@ -144,6 +144,14 @@ export function createListings(workspace, preferences) {
             for (const [location, listing] of saved.all()) {
                 if (listing.pinned && !locations.has(location))
                     saved.put(location, { ...listing, pinned: false });
+            }
+        },
+
+        /** A folder with its path, as the listing above it tells, for until its own is here. */
+        foresee(id) {
+            for (const [location, { folder, items }] of saved.all()) {
+                const item = items.find((each) => each.id === id && locationOf(each) === location);
+                if (item) return { ...item, path: folder ? [...folder.path, folder] : [] };
             }
         },
 
