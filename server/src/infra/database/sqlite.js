@@ -47,6 +47,8 @@ export function sqliteDialect(file) {
     sqlite.pragma('synchronous = FULL');
     sqlite.pragma('foreign_keys = ON');
     sqlite.pragma('cache_size = -65536');
+    // The journal of a statement that inserts many rows would otherwise spill to a file.
+    sqlite.pragma('temp_store = MEMORY');
 
     const statements = new LRUCache({
         max: 1000,
