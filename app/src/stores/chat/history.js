@@ -73,6 +73,8 @@ export function createHistory({ http, sync, userId }, store, replica, server) {
         await once(`${id} after ${after}`, () =>
             fetchPage(id, { after }, (thread, page) => {
                 if (thread.window?.messages.at(-1).seq !== after) return thread;
+                // Only a server that was restored has nothing after a window.
+                if (!page.messages.length) return { ...thread, window: null };
                 const messages = [...thread.window.messages, ...page.messages];
                 return showRun(thread, { ...thread.window, messages });
             }),

@@ -52,6 +52,15 @@ function planUpdates(rows, held) {
     return plans;
 }
 
+function updateOf({ row, reset, after }, changes, roster, pinnedMessages) {
+    // What was sent since the summary was read comes with the next pull.
+    const messages = changes.filter(({ seq }) => seq <= row.head && (!reset || seq > after));
+    // There are none for a member who was removed just now.
+    const hasOlder = messages.length > 0 && after > row.visibleAfterSeq;
+    const conversation = { ...toSummary(row), ...roster };
+    return { conversation, messages, reset, ...(reset && { hasOlder, pinnedMessages }) };
+}
+
 export async function pullConversations({ db }, actor, from) {
     const held = from ?? {};
     const standing = await selectMemberships(db, actor)
@@ -89,17 +98,9 @@ export async function pullConversations({ db }, actor, from) {
         snapshot: !from,
         more: plans.length < rows.length,
         removedIds,
-        conversations: plans.map(({ row, reset, after: start }) => ({
-            conversation: { ...toSummary(row), ...rosters.get(row.id) },
-            // What was sent since the summary was read comes with the next pull.
-            messages: changes
-                .get(row.id)
-                .filter(({ seq }) => seq <= row.head && (!reset || seq > start)),
-            reset,
-            ...(reset && {
-                hasOlder: start > row.visibleAfterSeq,
-                pinnedMessages: pins.get(row.id),
-            }),
-        })),
+        conversations: plans.map((plan) => {
+            const { id } = plan.row;
+            return updateOf(plan, changes.get(id), rosters.get(id), pins.get(id));
+        }),
     };
 }
