@@ -1,1 +1,3 @@
-export const workAdapters = {};
+import { locator } from './locator.js';
+
+export const workAdapters = { locator };

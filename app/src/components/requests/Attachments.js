@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { byteSize } from '../../utils/wording.js';
+import { Labelled } from '../common/Labelled.js';
+import { RoundButton } from '../common/RoundButton.js';
+import { UploadButton } from '../common/UploadButton.js';
+import { FileIcon } from '../files/FileIcon.js';
+import { Card } from '../ui/Card.js';
+import { Row } from '../ui/Row.js';
+
+export const AttachmentRow = ({ file, onRemove }) => {
+    const navigation = useNavigation();
+    const remove = onRemove && (
+        <RoundButton kind="plain" icon="close" label={`Remove ${file.name}`} onPress={onRemove} />
+    );
+    return (
+        <Row
+            leading={<FileIcon file={file} />}
+            title={file.name}
+            detail={byteSize(file.sizeBytes)}
+            control={remove}
+            chevron={!remove}
+            onPress={() => navigation.navigate('FileViewer', { id: file.id })}
+        />
+    );
+};
+
+/** A form's `attachmentIds`. `initial` are the files behind the ids that it starts with. */
+export const AttachmentsField = ({ form, initial, onBusyChange }) => {
+    const { field, fieldState } = useController({ control: form.control, name: 'attachmentIds' });
+    const [known, setKnown] = useState(initial);
+    const files = known.filter(({ id }) => field.value.includes(id));
+
+    function add(file) {
+        setKnown((earlier) => [...earlier, file]);
+        field.onChange([...form.getValues(field.name), file.id]);
+    }
+    const remove = (file) => field.onChange(field.value.filter((id) => id !== file.id));
+
+    return (
+        <Labelled label="Attachments" error={fieldState.error?.message}>
+            {files.length > 0 && (
+                <Card flush>
+                    {files.map((file) => (
+                        <AttachmentRow key={file.id} file={file} onRemove={() => remove(file)} />
+                    ))}
+                </Card>
+            )}
+            <UploadButton
+                title="Attach a file"
+                icon="paperclip"
+                purpose="request"
+                multiple
+                onUploaded={add}
+                onBusyChange={onBusyChange}
+            />
+        </Labelled>
+    );
+};

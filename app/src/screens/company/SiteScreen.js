@@ -1,0 +1,92 @@
+import { DEFAULT_RADIUS_M, newSite } from '../../../../domain/company.js';
+import { capturePosition } from '../../components/attendance/capture.js';
+import { ActionButton } from '../../components/common/ActionButton.js';
+import { AS_TYPED, FormField } from '../../components/common/FormField.js';
+import { SubmitButton } from '../../components/common/SubmitButton.js';
+import { confirm } from '../../components/ui/confirm.js';
+import { Page } from '../../components/ui/Page.js';
+import { RecordPage } from '../../components/ui/RecordPage.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useFormKey } from '../../hooks/useFormKey.js';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
+import { useRecord } from '../../hooks/useRecords.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useWorkspace } from '../../hooks/useWorkspace.js';
+import { colors } from '../../theme/index.js';
+
+const BLANK = { name: '', lat: '', lng: '', radiusM: DEFAULT_RADIUS_M };
+// The decimal keypad of an iPhone has no minus sign.
+const SIGNED_NUMBER = { ...AS_TYPED, keyboardType: 'numbers-and-punctuation' };
+const REMOVE_QUESTION = {
+    title: 'Remove this site?',
+    text: 'Past check-ins keep its name. New ones there will be flagged as outside.',
+    action: 'Remove',
+    danger: true,
+};
+
+const SiteForm = ({ site = BLANK, onDone }) => {
+    const { sites, platform } = useWorkspace();
+    const idempotencyKey = useFormKey();
+    const { id, name, lat, lng, radiusM } = site;
+    const form = useSchemaForm({
+        schema: newSite,
+        defaults: { name, lat: `${lat}`, lng: `${lng}`, radiusM: `${radiusM}` },
+        async onSubmit(values) {
+            await (id ? sites.change(id, values) : sites.add({ ...values, idempotencyKey }));
+            onDone();
+        },
+    });
+    useLeaveGuard(form);
+
+    const [locate, locating] = useAction(async () => {
+        for (const [axis, degrees] of Object.entries((await capturePosition(platform)) ?? {})) {
+            form.setValue(axis, degrees.toFixed(6), { shouldDirty: true, shouldValidate: true });
+        }
+    });
+    const [remove] = useAction(async () => {
+        if (!(await confirm(REMOVE_QUESTION))) return;
+        await sites.remove(id);
+        onDone();
+    });
+
+    return (
+        <>
+            <FormField form={form} name="name" label="Name" />
+            <ActionButton
+                kind="soft"
+                icon="crosshairs-gps"
+                title="Use my location"
+                busy={locating}
+                onPress={locate}
+            />
+            <FormField form={form} name="lat" label="Latitude" {...SIGNED_NUMBER} />
+            <FormField form={form} name="lng" label="Longitude" {...SIGNED_NUMBER} />
+            <FormField
+                form={form}
+                name="radiusM"
+                label="Radius in metres"
+                hint="A check-in further away is saved, and flagged for the manager."
+                inputMode="numeric"
+            />
+            <SubmitButton form={form} title="Save site" />
+            {id && (
+                <ActionButton kind="outline" textColor={colors.danger} title="Remove site" onPress={remove} />
+            )}
+        </>
+    );
+};
+
+export const SiteScreen = ({ navigation, route: { params = {} } }) => {
+    const found = useRecord(useWorkspace().sites, '/sites', params.id);
+    const close = () => navigation.goBack();
+
+    return params.id ? (
+        <RecordPage title="Edit site" found={found}>
+            {(site) => <SiteForm site={site} onDone={close} />}
+        </RecordPage>
+    ) : (
+        <Page scroll title="New site">
+            <SiteForm onDone={close} />
+        </Page>
+    );
+};

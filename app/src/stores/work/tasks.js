@@ -1,0 +1,48 @@
+import { withChanges } from '../../../../domain/tasks.js';
+import { createRecordStore } from '../records.js';
+
+export const TASK_EDIT = 'task:edit';
+
+/** A task as it will be once its queued edits have been sent. */
+export const withQueuedEdits = (task, queued) =>
+    queued
+        .filter(({ payload }) => payload.id === task.id)
+        .reduce(
+            (edited, { payload, madeAt }) => ({
+                ...withChanges(edited, payload.changes, madeAt),
+                sending: true,
+            }),
+            task,
+        );
+
+export function createTasks(workspace) {
+    const { http, sync, outbox } = workspace;
+
+    // Only after this device's own "done". Any other reply may show a "done" from elsewhere, which
+    // the edits behind it never saw and must not undo.
+    async function baseLaterEditsOn(reply, sent) {
+        await outbox.load();
+        for (const { id, type, payload, order } of outbox.getState().items) {
+            if (type === TASK_EDIT && payload.id === reply.id && order > sent.order) {
+                await outbox.rewrite(id, { ...payload, baseVersion: reply.version });
+            }
+        }
+    }
+
+    outbox.define(TASK_EDIT, {
+        describe: ({ title }) => `Change to the task "${title}"`,
+        async send({ id, baseVersion, changes }, stamp, item) {
+            const reply = await http.patch(`/tasks/${id}`, { ...changes, baseVersion, ...stamp });
+            await sync.pull();
+            if (changes.status === 'done') await baseLaterEditsOn(reply, item);
+        },
+    });
+
+    return {
+        ...createRecordStore(workspace, 'task'),
+        create: (details) => sync.after(http.post('/tasks', details)),
+        /** `changes` has only the fields that changed, and `checklist` only such items. */
+        edit: ({ id, title, version }, changes) =>
+            outbox.add(TASK_EDIT, { id, title, baseVersion: version, changes }),
+    };
+}

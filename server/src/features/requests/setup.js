@@ -1,0 +1,26 @@
+import { allowCommentsOn } from '../comments/comments.js';
+import { syncRecords } from '../sync/records.js';
+import {
+    announceRequest,
+    attachmentsInUse,
+    findRequests,
+    getRequest,
+    maySeeAttachment,
+} from './access.js';
+import { replaceDisabledApprovers } from './steps.js';
+
+export function setup(context) {
+    const { hooks } = context;
+    syncRecords(context, 'request', findRequests);
+    allowCommentsOn(context, 'request', {
+        table: 'requests',
+        get: getRequest,
+        announce: (tx, request) => announceRequest(context, tx, request),
+    });
+    hooks.add('file:readable', maySeeAttachment);
+    hooks.add('files:inUse', attachmentsInUse);
+    // Any change may free a step that nobody could take: a new admin, or a manager for the leaver.
+    hooks.add('account:changed', (tx, { after }) =>
+        replaceDisabledApprovers(context, tx, after.companyId),
+    );
+}
