@@ -8,4 +8,12 @@ export const companyDayName = (clock, date) => dayName(date, parseISO(clock.toda
 export const companyDayAndTime = (clock, instant) =>
     `${companyDayName(clock, clock.dateOf(instant))}, ${clock.timeOf(instant)}`;
 
-export const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+export const WEEKDAYS = [
+    'Monday',
+    'Tuesday',
+    'Wednesday',
+    'Thursday',
+    'Friday',
+    'Saturday',
+    'Sunday',
+];

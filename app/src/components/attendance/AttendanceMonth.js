@@ -38,7 +38,9 @@ export const AttendanceMonth = ({ userId, initialDate }) => {
                 <Stepper
                     title={format(parseISO(date), 'MMMM yyyy')}
                     unit="month"
-                    onStep={(step) => setPicked(format(addMonths(parseISO(date), step), 'yyyy-MM-dd'))}
+                    onStep={(step) =>
+                        setPicked(format(addMonths(parseISO(date), step), 'yyyy-MM-dd'))
+                    }
                 />
                 {failure && <FailurePlaceholder failure={failure} onRetry={onReload} />}
                 {!failure && !isReady && <Spinner />}

@@ -9,7 +9,11 @@ export const DAY_LOOKS = {
 };
 
 export const OUTSIDE_FLAG = { text: 'Outside site', tone: 'error', icon: 'flag' };
-export const OFFLINE_FLAG = { text: 'Recorded offline', tone: 'warning', icon: 'cloud-off-outline' };
+export const OFFLINE_FLAG = {
+    text: 'Recorded offline',
+    tone: 'warning',
+    icon: 'cloud-off-outline',
+};
 
 export const longDate = (date) => format(parseISO(date), 'EEEE, d MMMM');
 

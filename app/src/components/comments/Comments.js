@@ -79,12 +79,19 @@ export const Comments = ({ parentType, record: { id: parentId, commentCount } })
             {failure ? (
                 <Notice
                     tone={isOffline ? 'neutral' : 'error'}
-                    text={isOffline ? 'Comments will load when you are back online.' : failure.message}
+                    text={
+                        isOffline ? 'Comments will load when you are back online.' : failure.message
+                    }
                     style={styles.notice}
                 />
             ) : null}
             {hasEarlier && (
-                <ActionButton kind="text" title="Earlier comments" busy={busy} onPress={loadEarlier} />
+                <ActionButton
+                    kind="text"
+                    title="Earlier comments"
+                    busy={busy}
+                    onPress={loadEarlier}
+                />
             )}
             {items.map((comment) => (
                 <Comment key={comment.id} {...comment} />

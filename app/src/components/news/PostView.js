@@ -42,7 +42,11 @@ const LikeButton = ({ post }) => {
     const [toggle] = useAction(() => news.setLiked(post, !liked));
 
     return (
-        <Touch label={`${liked ? 'Unlike' : 'Like'}, ${likes}`} onPress={toggle} style={styles.action}>
+        <Touch
+            label={`${liked ? 'Unlike' : 'Like'}, ${likes}`}
+            onPress={toggle}
+            style={styles.action}
+        >
             <Icon name={liked ? 'thumb-up' : 'thumb-up-outline'} size={20} color={color} />
             <Type color={color}>{likes}</Type>
         </Touch>

@@ -6,6 +6,7 @@ import { colors } from '../../theme/index.js';
 import { ActionButton } from '../common/ActionButton.js';
 import { FormField } from '../common/FormField.js';
 import { SubmitButton } from '../common/SubmitButton.js';
+import { confirm } from '../ui/confirm.js';
 import { Line } from '../ui/Line.js';
 import { Sheet } from '../ui/Sheet.js';
 import { toast } from '../ui/toast.js';
@@ -50,8 +51,13 @@ export const DecisionSheet = ({ request, decision, onClose }) => {
         },
     });
 
+    async function close() {
+        const question = { title: 'Discard your comment?', action: 'Discard', danger: true };
+        if (!form.getValues('comment').trim() || (await confirm(question))) onClose();
+    }
+
     return (
-        <Sheet title={`${verb} this request?`} onClose={useCloseGuard(form, onClose)}>
+        <Sheet title={`${verb} this request?`} onClose={close}>
             <RequestFacts request={request} />
             <FormField form={form} name="comment" label="Comment (optional)" multiline />
             <SubmitButton form={form} kind={kind} title={`${verb} request`} />

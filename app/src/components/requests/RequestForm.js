@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
 import { REQUEST_TYPES, requestDetails } from '../../../../domain/requests.js';
 import { useFormKey } from '../../hooks/useFormKey.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
@@ -9,7 +10,6 @@ import { ChoiceField } from '../common/ChoiceField.js';
 import { DateField } from '../common/DateField.js';
 import { FormField } from '../common/FormField.js';
 import { SubmitButton } from '../common/SubmitButton.js';
-import { z } from 'zod';
 import { AttachmentsField } from './Attachments.js';
 import { REQUEST_TYPE_LOOKS } from './looks.js';
 

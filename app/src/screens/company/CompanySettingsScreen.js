@@ -77,7 +77,10 @@ export const CompanySettingsScreen = ({ navigation }) => {
     const { failure, onReload } = useSyncStatus(useWorkspace().company);
 
     return (
-        <RecordPage title="Company settings" found={{ record: useCompany(), failure, onRetry: onReload }}>
+        <RecordPage
+            title="Company settings"
+            found={{ record: useCompany(), failure, onRetry: onReload }}
+        >
             {(settings) => <SettingsForm settings={settings} onSaved={() => navigation.goBack()} />}
         </RecordPage>
     );

@@ -70,7 +70,12 @@ const SiteForm = ({ site = BLANK, onDone }) => {
             />
             <SubmitButton form={form} title="Save site" />
             {id && (
-                <ActionButton kind="outline" textColor={colors.danger} title="Remove site" onPress={remove} />
+                <ActionButton
+                    kind="outline"
+                    textColor={colors.danger}
+                    title="Remove site"
+                    onPress={remove}
+                />
             )}
         </>
     );

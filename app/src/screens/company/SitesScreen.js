@@ -29,7 +29,10 @@ export const SitesScreen = ({ navigation }) => {
                     <Row
                         icon="map-marker-radius"
                         title={name}
-                        detail={dotted(`${radiusM} m radius`, `${lat.toFixed(4)}, ${lng.toFixed(4)}`)}
+                        detail={dotted(
+                            `${radiusM} m radius`,
+                            `${lat.toFixed(4)}, ${lng.toFixed(4)}`,
+                        )}
                         chevron={isAdmin}
                         onPress={isAdmin ? () => navigation.navigate('Site', { id }) : undefined}
                     />

@@ -3,16 +3,18 @@ import { awaitsDecisionBy } from '../../../../domain/requests.js';
 import { isOpen } from '../../../../domain/tasks.js';
 import { hoursText } from '../../components/attendance/looks.js';
 import { TodayCard } from '../../components/attendance/TodayCard.js';
+import { Spinner } from '../../components/common/Spinner.js';
 import { CountTile } from '../../components/ui/CountTile.js';
 import { Group } from '../../components/ui/Group.js';
 import { Line } from '../../components/ui/Line.js';
 import { Page } from '../../components/ui/Page.js';
 import { Row } from '../../components/ui/Row.js';
-import { Spinner } from '../../components/common/Spinner.js';
 import { useAttendanceMonth } from '../../hooks/useAttendance.js';
+import { useChatBadge } from '../../hooks/useChat.js';
 import { useCompanyClock } from '../../hooks/useCompany.js';
 import { useMe } from '../../hooks/usePeople.js';
 import { useRecords } from '../../hooks/useRecords.js';
+import { useSignatureCount } from '../../hooks/useSigning.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { useTasks } from '../../hooks/useTasks.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
@@ -34,6 +36,13 @@ const Counts = ({ navigate }) => {
     return (
         <Line>
             <CountTile
+                label="Unread"
+                icon="chat"
+                tone="primary"
+                count={useChatBadge()}
+                onPress={() => navigate('Chats')}
+            />
+            <CountTile
                 label="Open tasks"
                 icon="check-circle"
                 tone="violet"
@@ -46,6 +55,13 @@ const Counts = ({ navigate }) => {
                 tone="warning"
                 count={toApprove.length}
                 onPress={() => navigate('Approvals', { tab: 'approve' })}
+            />
+            <CountTile
+                label="To sign"
+                icon="signature-freehand"
+                tone="success"
+                count={useSignatureCount()}
+                onPress={() => navigate('Signatures')}
             />
         </Line>
     );
@@ -105,7 +121,11 @@ const Work = ({ navigate, today }) => {
                 icon="check-decagram-outline"
                 tone="warning"
                 title="Approvals"
-                detail={pending ? `${counted(pending, 'request')} of yours pending` : 'Leave, expenses and overtime'}
+                detail={
+                    pending
+                        ? `${counted(pending, 'request')} of yours pending`
+                        : 'Leave, expenses and overtime'
+                }
                 chevron
                 onPress={() => navigate('Approvals', { tab: 'mine' })}
             />

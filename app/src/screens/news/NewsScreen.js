@@ -26,7 +26,10 @@ export const NewsScreen = ({ navigation }) => {
                     action: compose,
                 }}
                 renderItem={(post) => (
-                    <PostView post={post} onOpen={() => navigation.navigate('Post', { id: post.id })} />
+                    <PostView
+                        post={post}
+                        onOpen={() => navigation.navigate('Post', { id: post.id })}
+                    />
                 )}
             />
             {compose && feed.items.length > 0 && <AddButton {...compose} />}

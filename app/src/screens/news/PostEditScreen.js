@@ -60,7 +60,9 @@ export const PostEditScreen = ({ navigation, route: { params = {} } }) => {
     const idempotencyKey = useFormKey();
 
     async function save(post) {
-        await (params.id ? news.change(params.id, post) : news.publish({ ...post, idempotencyKey }));
+        await (params.id
+            ? news.change(params.id, post)
+            : news.publish({ ...post, idempotencyKey }));
         navigation.goBack();
     }
 

@@ -42,7 +42,12 @@ export const PostScreen = ({ navigation, route: { params } }) => {
                             onClose={() => setMenuOpen(false)}
                             actions={[
                                 { title: 'Edit post', icon: 'pencil-outline', onPress: edit },
-                                { title: 'Remove post', icon: 'delete-outline', danger: true, onPress: remove },
+                                {
+                                    title: 'Remove post',
+                                    icon: 'delete-outline',
+                                    danger: true,
+                                    onPress: remove,
+                                },
                             ]}
                         />
                     )}

@@ -34,7 +34,12 @@ const RequesterButtons = ({ request: { id, status }, navigation }) => {
 
     if (status === 'pending') {
         return (
-            <ActionButton kind="outline" title="Withdraw request" busy={withdrawing} onPress={withdraw} />
+            <ActionButton
+                kind="outline"
+                title="Withdraw request"
+                busy={withdrawing}
+                onPress={withdraw}
+            />
         );
     }
     return (
@@ -73,7 +78,9 @@ export const RequestScreen = ({ navigation, route: { params } }) => {
                         </Group>
                     )}
                     <Steps request={request} />
-                    {request.status !== 'draft' && <Comments parentType="request" record={request} />}
+                    {request.status !== 'draft' && (
+                        <Comments parentType="request" record={request} />
+                    )}
                     {deciding && <DecisionSheet {...deciding} onClose={() => setDeciding(null)} />}
                 </>
             )}

@@ -31,7 +31,9 @@ const Report = ({ scope }) => {
             <Line>
                 {TASK_STATUSES.map((status) => {
                     const { text, ...look } = TASK_STATUS_LOOKS[status];
-                    return <CountTile key={status} {...look} label={text} count={byStatus[status]} />;
+                    return (
+                        <CountTile key={status} {...look} label={text} count={byStatus[status]} />
+                    );
                 })}
             </Line>
             <Card flush>

@@ -1,3 +1,4 @@
+import { maySetStatus } from '../../../../domain/tasks.js';
 import { Comments } from '../../components/comments/Comments.js';
 import { ActionButton } from '../../components/common/ActionButton.js';
 import { Type } from '../../components/common/Type.js';
@@ -15,7 +16,6 @@ import { usePerson } from '../../hooks/usePeople.js';
 import { useTask } from '../../hooks/useTasks.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors } from '../../theme/index.js';
-import { maySetStatus } from '../../../../domain/tasks.js';
 import { companyDayAndTime } from '../../utils/companyDates.js';
 import { nameOf } from '../../utils/wording.js';
 

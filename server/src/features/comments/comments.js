@@ -43,7 +43,9 @@ export async function addComment(context, actor, input) {
         return comment.id;
     });
     await get(db, actor, parentId);
-    return selectComments(db, parentId).where('id', '=', id).executeTakeFirstOrThrow(() => notFound('comment'));
+    return selectComments(db, parentId)
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow(() => notFound('comment'));
 }
 
 export const removeComments = (tx, parentId) =>

@@ -27,7 +27,8 @@ export function changePost(context, actor, id, changes) {
     requireAdmin(actor);
     return inTransaction(context.db, async (tx) => {
         const post = await lockPost(tx, actor, id);
-        if (changes.imageId !== post.imageId) await requireImage(context, tx, actor, changes.imageId);
+        if (changes.imageId !== post.imageId)
+            await requireImage(context, tx, actor, changes.imageId);
         await tx
             .updateTable('posts')
             .set({ ...changes, editedAt: now() })

@@ -17,7 +17,10 @@ function requireMayEdit(actor, task, managesAssignee, wanted, baseVersion) {
     const wouldChange = (name) => name in wanted && wanted[name] !== task[name];
 
     if (task.status === 'cancelled') throw conflict('This task was cancelled', 'TASK_CANCELLED');
-    if (['assigneeId', 'dueAt'].some(wouldChange) && !mayReassign(task, actor.id, managesAssignee)) {
+    if (
+        ['assigneeId', 'dueAt'].some(wouldChange) &&
+        !mayReassign(task, actor.id, managesAssignee)
+    ) {
         throw forbidden('Only the creator or a manager can change the assignee or due date');
     }
     if (!wouldChange('status')) return;
