@@ -19,7 +19,11 @@ process.env.TZ = 'America/Los_Angeles';
 const HOUR = 3_600_000;
 let server;
 
-before(async () => (server = await startTestServer()));
+before(async () => {
+    server = await startTestServer();
+    // With the clock set months ahead, the sweep would take uploads that are only just arriving.
+    await server.context.jobs.stop();
+});
 after(() => server.stop());
 
 /** A company with a site. `at(instant)` sets the server's clock, and renews its people's tokens. */

@@ -44,7 +44,6 @@ export function createAttendance(workspace) {
     const { http, sync, outbox, transfers } = workspace;
     let queueing = Promise.resolve();
 
-    // A punch and its selfie's upload share an id.
     async function release(id, photoId) {
         await queueing;
         await outbox.load();
@@ -53,9 +52,9 @@ export function createAttendance(workspace) {
     }
 
     transfers.define(SELFIE, {
-        onDone: ({ file }, { id }) => release(id, file.id),
+        onDone: ({ file }, { meta }) => release(meta.punchId, file.id),
         // The server then decides whether the punch counts without one.
-        onCancel: ({ id }) => release(id, null),
+        onCancel: ({ meta }) => release(meta.punchId, null),
     });
 
     outbox.define(PUNCH, {
@@ -71,8 +70,9 @@ export function createAttendance(workspace) {
 
     async function queuePunch(name, position, selfie) {
         const id = newKey();
-        if (selfie) await transfers.add(selfie, { id, tag: SELFIE, target: { purpose: 'selfie' } });
-        await outbox.add(PUNCH, { name, position, transferId: selfie ? id : null }, { id });
+        const upload = { tag: SELFIE, target: { purpose: 'selfie' }, meta: { punchId: id } };
+        const transfer = selfie && (await transfers.add(selfie, upload));
+        await outbox.add(PUNCH, { name, position, transferId: transfer?.id }, { id });
     }
 
     return {
