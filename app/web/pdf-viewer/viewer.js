@@ -2,11 +2,11 @@ import {
     AnnotationEditorType,
     AnnotationMode,
     PixelsPerInch,
-    TouchManager,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import { openDocument, receiveBytes } from './document.js';
 import { obey, tell } from './host.js';
+import { watchPinches } from './pinches.js';
 import './viewer.css';
 
 const MAX_ZOOM = 8;
@@ -49,12 +49,26 @@ function fitWidth() {
     viewer.currentScale = fittedScale;
 }
 
-function zoom({ factor, origin }) {
-    const wanted = viewer.currentScale * factor;
-    if (wanted <= fittedScale) return fitWidth();
-    const scaleFactor = Math.min(wanted, fittedScale * MAX_ZOOM) / viewer.currentScale;
-    const middle = [container.clientWidth / 2, container.clientHeight / 2];
-    viewer.updateScale({ scaleFactor, origin: origin ?? middle, drawingDelay: SHARPEN_AFTER_MS });
+/** Keeps the point of the page that is at `origin` where it is. Says whether the step was used. */
+function zoom({ factor, origin = [container.clientWidth / 2, container.clientHeight / 2] }) {
+    const scale = viewer.currentScale;
+    const wanted = Math.min(scale * factor, fittedScale * MAX_ZOOM);
+    const [x, y] = origin;
+    const page =
+        document.elementFromPoint(x, y)?.closest('.page') ??
+        viewer.getPageView(viewer.currentPageNumber - 1).div;
+    const before = page.getBoundingClientRect();
+
+    if (wanted <= fittedScale) fitWidth();
+    else viewer.updateScale({ scaleFactor: wanted / scale, drawingDelay: SHARPEN_AFTER_MS });
+
+    const after = page.getBoundingClientRect();
+    const growth = after.width / before.width;
+    container.scrollBy(
+        after.left + (x - before.left) * growth - x,
+        after.top + (y - before.top) * growth - y,
+    );
+    return viewer.currentScale !== scale || wanted !== scale * factor || wanted <= fittedScale;
 }
 
 const marker = document.createElement('div');
@@ -104,29 +118,7 @@ container.addEventListener('click', (event) => {
     tell('tap', { page: Number(page.dataset.pageNumber), x, y });
 });
 
-// A pinch on a trackpad arrives as a turn of the wheel with Ctrl held.
-container.addEventListener(
-    'wheel',
-    (event) => {
-        if (!event.ctrlKey) return;
-        event.preventDefault();
-        zoom({ factor: Math.exp(-event.deltaY / 200), origin: [event.clientX, event.clientY] });
-    },
-    { passive: false },
-);
-
-let unappliedPinch = 1;
-new TouchManager({
-    container,
-    signal: new AbortController().signal,
-    onPinching(origin, before, now) {
-        // pdf.js rounds its scale to hundredths, which would swallow a slow pinch's small steps.
-        const scale = viewer.currentScale;
-        zoom({ factor: (unappliedPinch *= now / before), origin });
-        if (viewer.currentScale !== scale) unappliedPinch = 1;
-    },
-    onPinchEnd: () => (unappliedPinch = 1),
-});
+watchPinches(container, zoom);
 
 let lastWidth = 0;
 new ResizeObserver(() => {
