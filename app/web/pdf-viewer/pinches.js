@@ -6,7 +6,8 @@ const middleOf = ([a, b]) => [(a.clientX + b.clientX) / 2, (a.clientY + b.client
  * does. pdf.js's own TouchManager gives screen positions, which are wrong below the app's header.
  */
 export function watchPinches(element, zoom) {
-    const listen = (event, listener) => element.addEventListener(event, listener, { passive: false });
+    const listen = (event, listener) =>
+        element.addEventListener(event, listener, { passive: false });
     let span = null;
 
     listen('touchstart', ({ touches }) => (span = touches.length === 2 ? spanOf(touches) : null));
