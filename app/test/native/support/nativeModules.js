@@ -75,6 +75,8 @@ export const native = Object.assign(NativeModules, fileModules, {
     RNCGeolocation: quiet(),
     RNCDatePicker: quiet(),
     RNCTimePicker: quiet(),
+    RNCMaterialDatePicker: quiet(),
+    RNCMaterialTimePicker: quiet(),
     InCallManager: quiet(),
     WebRTCModule: quiet(),
     NotifeeApiModule: quiet(),
