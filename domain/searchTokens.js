@@ -1,0 +1,20 @@
+import { isUnspaced, searchWords } from './search.js';
+
+// A run of letters without spaces is indexed as the few letters that start at each position.
+const GRAM = 4;
+
+function gramsOf(word) {
+    const letters = [...word];
+    return letters.map((_, at) => letters.slice(at, at + GRAM).join(''));
+}
+
+/** What an index holds for a text. */
+export const tokensOf = (text) => [
+    ...new Set(searchWords(text).flatMap((word) => (isUnspaced(word) ? gramsOf(word) : word))),
+];
+
+/** A text matches the terms when each of these is the start of one of its tokens. */
+export const prefixesOf = (terms) =>
+    terms.flatMap((term) =>
+        isUnspaced(term) ? gramsOf(term).slice(0, Math.max(1, [...term].length - GRAM + 1)) : term,
+    );

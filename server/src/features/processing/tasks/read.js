@@ -1,0 +1,54 @@
+import { MAX_OCR_PAGES } from '../../../../../domain/processing.js';
+import { TaskFailure } from '../../../infra/workers/pool.js';
+import { officeFormatOf, readerOf } from '../formats.js';
+import { toPassages } from './passages.js';
+import { countPictures, openPicture, PREVIEW_SIDE, previewsOf } from './pictures.js';
+
+const ENCRYPTED_OFFICE = Buffer.from('EncryptedPackage', 'utf16le');
+const ENCODINGS = { fffe: 'utf-16le', feff: 'utf-16be' };
+
+async function isLockedOpenDocument(bytes) {
+    const { unzipSync } = await import('fflate');
+    const entries = unzipSync(bytes, { filter: ({ name }) => name === 'META-INF/manifest.xml' });
+    return Object.values(entries).some((entry) => Buffer.from(entry).includes('encryption-data'));
+}
+
+const READERS = {
+    async picture({ bytes }) {
+        const previews = await previewsOf(await openPicture(bytes));
+        return { ...previews, scannedPages: [...Array(await countPictures(bytes)).keys()] };
+    },
+    async pdf({ bytes, wantsText }) {
+        const { readPdfText, renderPage, withPdf } = await import('./pdf.js');
+        return withPdf(bytes, async (document) => ({
+            pageCount: document.getPageCount(),
+            ...(await previewsOf(await renderPage(document, 0, PREVIEW_SIDE))),
+            ...(wantsText && (await readPdfText(document, bytes))),
+        }));
+    },
+    async office({ bytes, mime }) {
+        const fileType = officeFormatOf(mime);
+        const isLocked = fileType.startsWith('od')
+            ? await isLockedOpenDocument(bytes)
+            : bytes.includes(ENCRYPTED_OFFICE);
+        if (isLocked) throw new TaskFailure('locked');
+        const { parseOffice } = await import('officeparser');
+        const document = await parseOffice(bytes, { fileType, ignoreSlideMasters: true });
+        return { text: (await document.to('text')).value };
+    },
+    text: ({ bytes }) => ({
+        text: new TextDecoder(ENCODINGS[bytes.toString('hex', 0, 2)]).decode(bytes),
+    }),
+};
+
+export async function readFile(file) {
+    const read = await READERS[readerOf(file.mime)](file);
+    const { text = '', truncated = false, scannedPages = [], ...rest } = read;
+    const { isCut, ...stored } = toPassages(text);
+    return {
+        ...rest,
+        ...stored,
+        truncated: truncated || isCut,
+        scannedPages: scannedPages.slice(0, MAX_OCR_PAGES),
+    };
+}

@@ -1,0 +1,103 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { inChunks, isAmong, isPostgres } from '../../infra/database/dialect.js';
+
+const MAX_BATCH = 1000;
+
+// Tokens hold only letters, digits, '_' and '#', so quoting them needs no escapes.
+const SYNTAX = {
+    sqlite: {
+        exact: (t) => `"${t}"`,
+        prefix: (t) => `"${t}"*`,
+        and: ' AND ',
+        or: ' OR ',
+        not: 'NOT',
+    },
+    postgres: { exact: (t) => `'${t}'`, prefix: (t) => `'${t}':*`, and: '&', or: '|', not: '&!' },
+};
+
+function expressionOf(db, { prefixes, scopes, unless }) {
+    const { exact, prefix, and, or, not } = isPostgres(db) ? SYNTAX.postgres : SYNTAX.sqlite;
+    const all = (tokens) => `(${tokens.map(prefix).join(and)})`;
+    const wanted = `(${all(prefixes)}${and}(${scopes.map(exact).join(or)}))`;
+    return unless ? `${wanted} ${not} ${all(unless)}` : wanted;
+}
+
+/** A token that narrows a search inside the index. It only saves work: access is checked after. */
+export const scopeToken = (id, kind = '') => `#${id.replace(/\W/g, '').slice(-12)}${kind}`;
+
+/** One full-text index: FTS5 on SQLite, a tsvector with a GIN index on PostgreSQL. */
+export function fullTextIndex(table) {
+    const wordsTable = `${table}Words`;
+
+    async function putInPostgres(tx, entries) {
+        const vectorOf = (words) => sql`array_to_tsvector(string_to_array(${words}, ' '))`;
+        await tx
+            .insertInto(table)
+            .values(entries.map(({ id, words }) => ({ id, words: vectorOf(words) })))
+            .onConflict((conflict) =>
+                conflict.column('id').doUpdateSet((eb) => ({ words: eb.ref('excluded.words') })),
+            )
+            .execute();
+    }
+
+    async function putInSqlite(tx, entries) {
+        const given = sql`json_each(${JSON.stringify(entries)}) as given`;
+        await sql`insert or ignore into ${sql.id(table)} (id)
+            select value ->> 'id' from ${given}`.execute(tx);
+        await sql`insert or replace into ${sql.id(wordsTable)} (rowid, words)
+            select entry.key, given.value ->> 'words' from ${given}
+            cross join ${sql.id(table)} as entry on entry.id = given.value ->> 'id'
+            order by entry.key`.execute(tx);
+    }
+
+    async function candidates(db, expression, before, limit) {
+        const query = isPostgres(db)
+            ? sql`select key, id from ${sql.id(table)}
+                where words @@ ${expression}::tsquery and key < ${before}
+                order by key desc limit ${limit}`
+            : sql`select entry.key, entry.id from ${sql.id(wordsTable)} as hit
+                cross join ${sql.id(table)} as entry on entry.key = hit.rowid
+                where hit.words match ${expression} and hit.rowid < cast(${before} as integer)
+                order by hit.rowid desc limit ${limit}`;
+        return (await query.execute(db)).rows;
+    }
+
+    return {
+        /** Adds or replaces `{id, words}` entries. A replaced one keeps its place in the order. */
+        async put(tx, entries) {
+            const write = isPostgres(tx) ? putInPostgres : putInSqlite;
+            for (const chunk of inChunks(entries)) await write(tx, chunk);
+        },
+
+        async remove(tx, ids) {
+            if (!ids.length) return;
+            const isRemoved = isAmong(tx, 'id', ids);
+            if (!isPostgres(tx)) {
+                const keys = tx.selectFrom(table).select('key').where(isRemoved);
+                await tx.deleteFrom(wordsTable).where('rowid', 'in', keys).execute();
+            }
+            await tx.deleteFrom(table).where(isRemoved).execute();
+        },
+
+        /**
+         * Up to `count` of `{key, item}`, newest first. `load(ids)` applies the access rule, and
+         * the search goes on past what it leaves out, so that hidden matches leave no trace.
+         */
+        async find(db, match, { before = Number.MAX_SAFE_INTEGER, count, load }) {
+            const found = [];
+            const expression = expressionOf(db, match);
+            for (let size = count; ; size = Math.min(size * 4, MAX_BATCH)) {
+                const batch = await candidates(db, expression, before, size);
+                const items = batch.length ? await load(batch.map(({ id }) => id)) : [];
+                const byId = new Map(items.map((item) => [item.id, item]));
+                for (const { key, id } of batch) {
+                    if (byId.has(id)) found.push({ key, item: byId.get(id) });
+                }
+                if (found.length >= count || batch.length < size) return found.slice(0, count);
+                before = batch.at(-1).key;
+                await breathe();
+            }
+        },
+    };
+}
