@@ -54,9 +54,14 @@ export function isGranted(db, actor, role, alias = 'documents') {
         or ${sql.ref(`${alias}.parentId`)} in ${foldersUnder(db, granted)}, false)`;
 }
 
+/** A row of `documents` that is not in the trash, by itself or with a folder above it. */
+export const isLive = (alias = 'documents') => sql`(not ${sql.ref(`${alias}.inTrash`)}
+    and not exists (select 1 from "documents" as "parent"
+        where "parent"."id" = ${sql.ref(`${alias}.parentId`)} and "parent"."inTrash"))`;
+
 /** What the actor may list, open and find, as a condition on a row of `documents`. */
 export const isReadable = (db, actor, alias = 'documents') =>
-    sql`(not ${sql.ref(`${alias}.inTrash`)} and ${isGranted(db, actor, 'viewer', alias)})`;
+    sql`(${isLive(alias)} and ${isGranted(db, actor, 'viewer', alias)})`;
 
 export const isInside = (db, folderId, alias = 'documents') =>
     sql`${sql.ref(`${alias}.parentId`)} in ${foldersUnder(db, [folderId])}`;

@@ -14,7 +14,7 @@ import { storeContent } from '../files/content.js';
 import { requireRoom } from '../files/quota.js';
 import { placeItem } from './add.js';
 import { requireDestination } from './places.js';
-import { selectItems } from './records.js';
+import { selectItems, traceItem } from './records.js';
 import { changeTree, requireDepth } from './tree.js';
 import { addVersion } from './versions.js';
 
@@ -74,7 +74,7 @@ async function importEntry(context, owner, { source, kind, fault }, folderId) {
     const { db } = context;
     const importKey = createHash('sha256').update(`${owner.id} ${kind} ${source}`).digest('hex');
     const known = await selectItems(db).where('importKey', '=', importKey).executeTakeFirst();
-    if (known?.inTrash) return { outcome: 'inTrash' };
+    if (known && (await traceItem(db, owner, known.id)).inTrash) return { outcome: 'inTrash' };
     if (known && (kind === 'folder' || (await hasVersion(db, known.id, source)))) {
         return { id: known.id, outcome: 'unchanged' };
     }

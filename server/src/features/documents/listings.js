@@ -4,7 +4,7 @@ import { invalid } from '../../../../domain/errors.js';
 import { selectPage } from '../../infra/database/paging.js';
 import { now } from '../../infra/ids.js';
 import { findFiles } from '../files/access.js';
-import { foldersUnder, grantedItems, isGranted, isInside, isReadable } from './access.js';
+import { foldersUnder, grantedItems, isGranted, isInside, isLive, isReadable } from './access.js';
 import { announceToPeople } from './announce.js';
 import { findNamesakes, settleName } from './names.js';
 import { companyAnchor, findAnchored, homeAnchor, requireDestination } from './places.js';
@@ -116,7 +116,7 @@ export async function listFilesInside({ db }, actor, folderId, paging) {
     await requireItem(db, actor, 'folder', folderId);
     const files = selectItems(db)
         .where(isInside(db, folderId))
-        .where((eb) => eb.and({ kind: 'file', inTrash: false }));
+        .where('kind', '=', 'file').where('inTrash', '=', false).where(isLive());
     const page = await selectPage(files, paging, ['parentId', 'sortKey', 'id']);
     return { ...page, items: await toRecords(db, actor, page.items) };
 }

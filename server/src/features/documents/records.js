@@ -2,7 +2,7 @@ import { hasRole, TRASH_DAYS } from '../../../../domain/documents.js';
 import { forbidden, notFound } from '../../../../domain/errors.js';
 import { isAmong } from '../../infra/database/dialect.js';
 import { describeFiles } from '../files/records.js';
-import { readGrantee, traceAccess } from './access.js';
+import { isLive, readGrantee, traceAccess } from './access.js';
 
 export const TRASH_MS = TRASH_DAYS * 24 * 3_600_000;
 
@@ -103,10 +103,8 @@ export async function toRecords(db, actor, rows) {
 /** The files and folders among `ids` that the actor can see, in that order. */
 export async function findDocuments(db, actor, ids) {
     if (!ids.length) return [];
-    const rows = await selectItems(db)
-        .where(isAmong(db, 'id', ids))
-        .execute();
-    const live = new Map(rows.filter(({ inTrash }) => !inTrash).map((row) => [row.id, row]));
+    const rows = await selectItems(db).where(isAmong(db, 'id', ids)).where(isLive()).execute();
+    const live = new Map(rows.map((row) => [row.id, row]));
     const ordered = [...new Set(ids)].map((id) => live.get(id)).filter(Boolean);
     return toRecords(db, actor, ordered);
 }
@@ -114,7 +112,9 @@ export async function findDocuments(db, actor, ids) {
 /** A row of the tree with how the actor reaches it, and no check. */
 export async function traceItem(db, actor, id) {
     const row = await selectItems(db).where('id', '=', id).executeTakeFirst();
-    return row && { ...row, ...(await traceAccess(db, actor, [row]))(row) };
+    if (!row) return undefined;
+    const access = (await traceAccess(db, actor, [row]))(row);
+    return { ...row, ...access, inTrash: access.line.some(({ trashedAt }) => trashedAt) };
 }
 
 export function requireRole(item, role) {

@@ -1,5 +1,5 @@
 import { freeDiskBytes, quotaBytes, usedBytes } from '../files/quota.js';
-import { foldersUnder, readGrantee, toPerson } from './access.js';
+import { foldersUnder, isLive, readGrantee, toPerson } from './access.js';
 
 const sumBytes = (eb) => eb.fn.sum('fileVersions.sizeBytes').as('bytes');
 
@@ -11,12 +11,12 @@ async function ownTotals(db, actor) {
     const rows = await db
         .selectFrom('documents')
         .innerJoin('fileVersions', 'fileId', 'documents.id')
-        .select(['inTrash', sumBytes])
+        .select([isLive().as('isLive'), sumBytes])
         .where('parentId', 'in', foldersUnder(db, owned))
-        .groupBy('inTrash')
+        .groupBy('isLive')
         .execute();
     const total = (some) => some.reduce((sum, { bytes }) => sum + bytes, 0);
-    return { ownBytes: total(rows), trashBytes: total(rows.filter(({ inTrash }) => inTrash)) };
+    return { ownBytes: total(rows), trashBytes: total(rows.filter((row) => !row.isLive)) };
 }
 
 async function companyTotals({ db, settings }, companyId) {

@@ -1,5 +1,5 @@
 import { tooLarge } from '../../../../domain/errors.js';
-import { isInside } from './access.js';
+import { isInside, isLive } from './access.js';
 
 /** What a folder holds outside the trash, each after its parent, with a file's current content. */
 export async function readSubtree(db, folderId, { max, action }) {
@@ -9,7 +9,7 @@ export async function readSubtree(db, folderId, { max, action }) {
         .select(['documents.id', 'kind', 'parentId', 'documents.name', 'documents.updatedAt'])
         .select(['sha256', 'files.sizeBytes', 'mime', 'version'])
         .where(isInside(db, folderId))
-        .where('inTrash', '=', false)
+        .where(isLive())
         .limit(max + 1)
         .execute();
     if (rows.length > max) {

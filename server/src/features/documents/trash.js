@@ -1,32 +1,29 @@
 import { hasRole } from '../../../../domain/documents.js';
 import { forbidden } from '../../../../domain/errors.js';
 import { now } from '../../infra/ids.js';
-import { foldersUnder, isInside } from './access.js';
+import { foldersUnder } from './access.js';
 import { logActivity } from './activity.js';
 import { announce } from './announce.js';
 import { requireUnanchored, writeName } from './move.js';
 import { settleName } from './names.js';
-import { requireDocument, requireItem, selectItems, traceItem } from './records.js';
+import { requireDocument, requireItem, traceItem } from './records.js';
 import { changeTree } from './tree.js';
 
-// `trashedAt` marks what someone put in the trash. `inTrash` is also set on all that is below it.
+// `trashedAt` marks what someone put in the trash. `inTrash` is set on that and on each folder
+// below it. Files follow their folder, so trashing 100,000 of them writes none of their rows.
 
-const hideInside = (tx, folderId) =>
-    tx.updateTable('documents').set({ inTrash: true }).where(isInside(tx, folderId)).execute();
+const markFolders = (tx, topId, inTrash) =>
+    tx.updateTable('documents').set({ inTrash }).where('id', 'in', foldersUnder(tx, [topId]));
 
 /** What was trashed on its own, before its folder, stays in the trash. */
-function revealInside(tx, folderId) {
-    const trashedInside = selectItems(tx)
-        .clearSelect()
+function revealFolders(tx, topId) {
+    const stillTrashed = tx
+        .selectFrom('documents')
         .select('id')
-        .where(isInside(tx, folderId))
+        .where('id', 'in', foldersUnder(tx, [topId]))
         .where('trashedAt', 'is not', null);
-    return tx
-        .updateTable('documents')
-        .set({ inTrash: false })
-        .where(isInside(tx, folderId))
-        .where('trashedAt', 'is', null)
-        .where('parentId', 'not in', foldersUnder(tx, trashedInside))
+    return markFolders(tx, topId, false)
+        .where('id', 'not in', foldersUnder(tx, stillTrashed))
         .execute();
 }
 
@@ -41,7 +38,7 @@ export const trashItem = (context, actor, kind, id) =>
             .set({ inTrash: true, trashedAt: now(), trashedById: actor.id })
             .where('id', '=', id)
             .execute();
-        if (kind === 'folder') await hideInside(tx, id);
+        if (kind === 'folder') await markFolders(tx, id, true).execute();
         await logActivity(tx, actor, 'trashed', id);
         await announce(context, tx, item, { access: true });
         return { id };
@@ -59,7 +56,7 @@ async function bringBack(context, tx, actor, id) {
         .set({ inTrash: false, trashedAt: null, trashedById: null })
         .where('id', '=', id)
         .execute();
-    if (item.kind === 'folder') await revealInside(tx, id);
+    if (item.kind === 'folder') await revealFolders(tx, id);
     await logActivity(tx, actor, 'restored', id);
     await announce(context, tx, item, { access: true });
 }

@@ -14,6 +14,19 @@ const PART_BYTES = 4 * 1024 * 1024;
 const STALLED_AFTER_MS = 60_000;
 const FORWARDED_HEADERS = ['tus-resumable', 'upload-length', 'upload-offset'];
 
+async function* inParts(stream) {
+    const chunks = [];
+    let bytes = 0;
+    for await (const chunk of stream) {
+        chunks.push(chunk);
+        bytes += chunk.length;
+        if (bytes < PART_BYTES) continue;
+        yield Buffer.concat(chunks.splice(0));
+        bytes = 0;
+    }
+    if (bytes) yield Buffer.concat(chunks);
+}
+
 /**
  * tus over our own parts. Its file store hides a full disk, and its S3 store needs a lock across
  * servers and can misreport the offset after a kill.
@@ -32,21 +45,15 @@ class PartStore extends DataStore {
         return new Upload({ id, size: upload.sizeBytes, offset: upload.receivedBytes });
     }
 
+    /** Stores one part while the next arrives. */
     async write(stream, id, start) {
-        let offset = start;
-        let bytes = 0;
-        const chunks = [];
-        const store = async () => {
-            offset = await appendPart(this.context, id, offset, chunks.splice(0));
-            bytes = 0;
-        };
-        for await (const chunk of stream) {
-            chunks.push(chunk);
-            bytes += chunk.length;
-            if (bytes >= PART_BYTES) await store();
+        let storing = Promise.resolve(start);
+        for await (const part of inParts(stream)) {
+            storing = appendPart(this.context, id, await storing, part);
+            // A failure is raised where it is next awaited.
+            storing.catch(() => {});
         }
-        if (bytes) await store();
-        return offset;
+        return storing;
     }
 
     remove(id) {

@@ -6,6 +6,7 @@ import {
     UPLOAD_USED,
 } from '../../../../domain/files.js';
 import { MAX_UPLOAD_BYTES } from '../../../../domain/limits.js';
+import { inChunks } from '../../infra/database/dialect.js';
 import { inTransaction } from '../../infra/database/transaction.js';
 import { newId, now } from '../../infra/ids.js';
 import { requireFreeDisk, requireRoom } from './quota.js';
@@ -48,11 +49,11 @@ export async function openUpload(context, actor, id, sizeBytes) {
 }
 
 /** Stores the bytes that follow `start`, and returns the new offset. */
-export async function appendPart({ blobs, db, settings }, uploadId, start, chunks) {
-    const end = chunks.reduce((sum, { length }) => sum + length, start);
-    await requireFreeDisk(settings, end - start);
+export async function appendPart({ blobs, db, settings }, uploadId, start, bytes) {
+    const end = start + bytes.length;
+    await requireFreeDisk(settings, bytes.length);
     const key = `${uploadId}.${newId()}`;
-    await blobs.parts.put(key, chunks);
+    await blobs.parts.put(key, [bytes]);
 
     const isNext = await inTransaction(db, async (tx) => {
         const moved = await tx
@@ -86,7 +87,9 @@ async function dropParts({ blobs, db }, uploadId, change) {
         await change(tx).where('id', '=', uploadId).execute();
         return dropped;
     });
-    for (const { key } of parts) await blobs.parts.remove(key);
+    for (const some of inChunks(parts, 16)) {
+        await Promise.all(some.map(({ key }) => blobs.parts.remove(key)));
+    }
 }
 
 export const discardUpload = (context, id) =>
