@@ -25,7 +25,8 @@ function floorPlan() {
         const place = `x="${90 + column * 210}" y="${90 + row * 220}"`;
         return `<rect ${place} width="170" height="160" rx="12" fill="${colours[row]}"/>`;
     });
-    const walls = '<rect width="1200" height="800" fill="#f4f1ea" stroke="#333" stroke-width="40"/>';
+    const walls =
+        '<rect width="1200" height="800" fill="#f4f1ea" stroke="#333" stroke-width="40"/>';
     const svg = `<svg width="1200" height="800">${walls}${racks.join('')}</svg>`;
     return sharp(Buffer.from(svg)).png().toBuffer();
 }
@@ -74,7 +75,12 @@ export async function seed({ people }) {
     const team = (await mai.list('/conversations')).find(({ title }) => title === 'Operations');
     const teamFolder = { id: team.folderId };
     const plan = await add(tom, teamFolder, 'Warehouse floor plan.png', floorPlan());
-    await add(jonas, teamFolder, 'Rota.csv', 'Day,Early,Late\nMonday,Jonas,Tom\nTuesday,Lan,Jonas\n');
+    await add(
+        jonas,
+        teamFolder,
+        'Rota.csv',
+        'Day,Early,Late\nMonday,Jonas,Tom\nTuesday,Lan,Jonas\n',
+    );
 
     for (const person of [mai, jonas, lan]) {
         await person.must('GET', `/files/${book.id}/content`);

@@ -116,7 +116,9 @@ export async function listFilesInside({ db }, actor, folderId, paging) {
     await requireItem(db, actor, 'folder', folderId);
     const files = selectItems(db)
         .where(isInside(db, folderId))
-        .where('kind', '=', 'file').where('inTrash', '=', false).where(isLive());
+        .where('kind', '=', 'file')
+        .where('inTrash', '=', false)
+        .where(isLive());
     const page = await selectPage(files, paging, ['parentId', 'sortKey', 'id']);
     return { ...page, items: await toRecords(db, actor, page.items) };
 }

@@ -103,7 +103,10 @@ export async function toRecords(db, actor, rows) {
 /** The files and folders among `ids` that the actor can see, in that order. */
 export async function findDocuments(db, actor, ids) {
     if (!ids.length) return [];
-    const rows = await selectItems(db).where(isAmong(db, 'id', ids)).where(isLive()).execute();
+    const rows = await selectItems(db)
+        .where(isAmong(db, 'id', ids))
+        .where(isLive())
+        .execute();
     const live = new Map(rows.map((row) => [row.id, row]));
     const ordered = [...new Set(ids)].map((id) => live.get(id)).filter(Boolean);
     return toRecords(db, actor, ordered);

@@ -13,7 +13,10 @@ import { changeTree } from './tree.js';
 // below it. Files follow their folder, so trashing 100,000 of them writes none of their rows.
 
 const markFolders = (tx, topId, inTrash) =>
-    tx.updateTable('documents').set({ inTrash }).where('id', 'in', foldersUnder(tx, [topId]));
+    tx
+        .updateTable('documents')
+        .set({ inTrash })
+        .where('id', 'in', foldersUnder(tx, [topId]));
 
 /** What was trashed on its own, before its folder, stays in the trash. */
 function revealFolders(tx, topId) {
