@@ -54,7 +54,7 @@ function revisePins(pins, change) {
 }
 
 /** The one way in for messages and changes to them, whether they came live or by a sync. */
-export function applyChange(thread, change) {
+function applyChange(thread, change) {
     const { message } = change;
     const isLatest = message && message.seq > (thread.tail.messages.at(-1)?.seq ?? 0);
     return {
