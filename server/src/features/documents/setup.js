@@ -10,7 +10,7 @@ export function setup(context) {
 
     hooks.add('documents:find', findDocuments);
     hooks.add('documents:add', (tx, actor, file) => addDocument(context, tx, actor, file));
-    hooks.add('file:read', async (actor, file, intent) => {
+    hooks.add('file:served', async (actor, file, intent) => {
         if (file.purpose !== 'document') return;
         // Files must still open when the disk is too full to take the entry.
         await logReading(db, actor, file, intent === 'open' ? 'opened' : 'downloaded').catch(

@@ -50,7 +50,7 @@ export function routes(app, context) {
         async (request, reply) => {
             const { actor, method, params, query } = request;
             const file = await getFileVersion(context, db, actor, params.id, query.version);
-            if (method === 'GET') await hooks.run('file:read', actor, file, query.intent);
+            if (method === 'GET') await hooks.run('file:served', actor, file, query.intent);
             return sendBlob(context, request, reply, file);
         },
     );
