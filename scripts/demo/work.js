@@ -28,20 +28,19 @@ const RECEIPT = `<rect width="400" height="560" fill="#fff"/><g font-family="mon
 
 async function seedAttendance(person, place, { today = place } = {}) {
     const photoId = await addDrawing(person, 'selfie', 'selfie.jpg', [240, 240], PORTRAIT);
-    for (let offset = -9; offset <= 0; offset += 1) {
+    for (let offset = -9; offset < 0; offset += 1) {
         if (isWeekend(day(offset))) continue;
         const punches = { 'check-in': 480 - offset * 3, 'check-out': 1000 + offset * 7 };
         for (const [name, minutes] of Object.entries(punches)) {
             const agoMs = Date.now() - addMinutes(startOfDay(day(offset)), minutes);
-            if (agoMs < 0) continue;
-            const position = offset ? place : today;
             await person.post(`/attendance/${name}`, {
-                ...position,
+                ...place,
                 photoId,
                 ...queued({ agoMs }),
             });
         }
     }
+    await person.post('/attendance/check-in', { ...today, photoId });
 }
 
 async function seedTasks({ grace, mai, jonas, lan, tom }) {
