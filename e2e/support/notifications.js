@@ -27,5 +27,11 @@ export async function watchNotifications(page) {
             );
         }, title);
     }
-    return { list, tap };
+
+    const countTabs = () =>
+        findWorker().evaluate(
+            async () => (await self.clients.matchAll({ includeUncontrolled: true })).length,
+        );
+
+    return { list, tap, countTabs };
 }

@@ -57,7 +57,10 @@ export const readLinks = (page) =>
         ];
         return {
             iceServers: window.links.flatMap((link) => link.getConfiguration().iceServers),
-            local: addressesOf('local-candidate'),
+            // A socket that is bound to no address is listed too, under the unspecified one.
+            local: addressesOf('local-candidate').filter(
+                (address) => !['0.0.0.0', '::'].includes(address),
+            ),
             remote: addressesOf('remote-candidate'),
         };
     });

@@ -23,9 +23,8 @@ function load(os, initialNotification = null) {
         removeListeners: jest.fn(),
         createChannel: jest.fn(async () => {}),
         displayNotification: jest.fn(async () => {}),
-        cancelNotification: jest.fn(async () => {}),
-        cancelAllNotificationsWithIds: jest.fn(async () => {}),
-        cancelAllNotifications: jest.fn(async () => {}),
+        cancelDisplayedNotification: jest.fn(async () => {}),
+        cancelDisplayedNotifications: jest.fn(async () => {}),
         getInitialNotification: jest.fn(async () => initialNotification),
     };
     NativeModules.NotifeeApiModule = native;
@@ -62,8 +61,8 @@ test('iOS gets the text as it is, and notifications can be taken back', async ()
     expect(native.displayNotification.mock.calls[0][0]).toMatchObject({ title: 'R&D', data: CHAT });
     await notifier.dismiss('chat-1');
     await notifier.dismissAll();
-    expect(native.cancelNotification).toHaveBeenCalledWith('chat-1');
-    expect(native.cancelAllNotifications).toHaveBeenCalled();
+    expect(native.cancelDisplayedNotification).toHaveBeenCalledWith('chat-1');
+    expect(native.cancelDisplayedNotifications).toHaveBeenCalled();
 });
 
 test('the tap that started the app is reported once, also if someone else then signs in', async () => {

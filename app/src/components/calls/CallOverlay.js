@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCalls } from '../../hooks/useCallAction.js';
 import { colors, shadows, tones, TOUCH_SIZE } from '../../theme/index.js';
 import { Icon } from '../common/Icon.js';
@@ -22,7 +21,6 @@ function useCallOnScreen(navigation) {
 /** Opens a call that rings, and offers the way back to one's own call from every other screen. */
 export const CallOverlay = () => {
     const navigation = useNavigation();
-    const { top } = useSafeAreaInsets();
     const incomingId = useCalls((state) => state.incomingId);
     const currentId = useCalls(({ current }) => current?.callId);
     const onScreenId = useCallOnScreen(navigation);
@@ -36,7 +34,7 @@ export const CallOverlay = () => {
         <Touch
             label="Return to call"
             onPress={() => navigation.navigate('Call', { id: currentId })}
-            style={[styles.pill, { top: top + 76 }]}
+            style={styles.pill}
         >
             <Icon name="phone-in-talk" size={18} color={colors.onPrimary} />
             <Type variant="label" color={colors.onPrimary}>
@@ -47,15 +45,18 @@ export const CallOverlay = () => {
 };
 
 const styles = StyleSheet.create({
+    // At the edge, below the search boxes and tabs that screens keep at their top.
     pill: {
         position: 'absolute',
-        alignSelf: 'center',
+        top: '30%',
+        right: 0,
         flexDirection: 'row',
         alignItems: 'center',
         gap: 6,
         minHeight: TOUCH_SIZE,
-        paddingHorizontal: 16,
-        borderRadius: TOUCH_SIZE / 2,
+        paddingHorizontal: 12,
+        borderTopLeftRadius: TOUCH_SIZE / 2,
+        borderBottomLeftRadius: TOUCH_SIZE / 2,
         backgroundColor: tones.success.text,
         ...shadows.raised,
     },

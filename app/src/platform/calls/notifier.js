@@ -53,8 +53,8 @@ export async function display({ id, title, body, data, channel }, android) {
 export const notifier = {
     /** Replaces the notification with the same `id`. `data` comes back when it is tapped. */
     show: (notification) => display(notification),
-    dismiss: (id) => notifee.cancelNotification(id),
-    dismissAll: () => notifee.cancelAllNotifications(),
+    dismiss: (id) => notifee.cancelDisplayedNotification(id),
+    dismissAll: () => notifee.cancelDisplayedNotifications(),
     onPress(listener) {
         listenToSystem();
         return presses.listen(listener);
