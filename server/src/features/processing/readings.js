@@ -33,7 +33,7 @@ export async function writeText({ hooks }, tx, fileId, readingId, { passages = [
     const rows = passages.map((passage, part) => ({ ...passage, readingId, part }));
     for (const chunk of inChunks(rows)) await tx.insertInto('passages').values(chunk).execute();
     await tx.updateTable('readings').set({ words }).where('id', '=', readingId).execute();
-    await hooks.run('file:read', tx, { id: fileId });
+    await hooks.run('file:textChanged', tx, { id: fileId });
 }
 
 export async function removeReadings(tx, fileIds) {

@@ -30,7 +30,7 @@ export function setup(context) {
 
     followMessages(context, 'search', indexMessages, { withChanges: true });
 
-    for (const change of ['file:versionAdded', 'file:renamed', 'file:read']) {
+    for (const change of ['file:versionAdded', 'file:renamed', 'file:textChanged']) {
         hooks.add(change, (tx, { id }) => indexFiles(tx, [id]));
     }
     hooks.add('files:removing', unindexFiles);
