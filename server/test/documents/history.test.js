@@ -95,6 +95,7 @@ test('an editor of one file cannot bring back the folder around it', async () =>
     const guest = await company.hire();
     await share(owner, file, guest, 'editor');
     await owner.delete(`/folders/${folder.id}`);
+    assert.deepEqual(await namesIn(guest, { place: 'shared' }), []);
     await refused(guest.request('POST', `/files/${file.id}/restore`), 403);
     assert.equal(await viewer.status('GET', `/folders/${folder.id}`), 404);
 });

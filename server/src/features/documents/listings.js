@@ -31,7 +31,8 @@ const PLACES = {
         return among(db, grantedItems(db, actor))
             .where('documents.id', 'not in', fixedItems(db, actor))
             .where(parentId, 'not in', foldersUnder(db, grantedItems(db, actor)))
-            .where(parentId, '!=', companyTop ?? '');
+            .where(parentId, '!=', companyTop ?? '')
+            .where(isLive());
     },
     starred(db, actor) {
         const stars = db.selectFrom('starredDocuments').select('itemId');
