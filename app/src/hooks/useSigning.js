@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { isTurnOf } from '../../../domain/signing.js';
+import { usePagedList } from './usePagedList.js';
 import { useWorkspace } from './useWorkspace.js';
 
 function useFlows(select) {
@@ -17,11 +18,22 @@ export const useAwaitedSignature = (fileId) =>
 export const useSignatureCount = () =>
     useFlows((flows, userId) => flows.filter((flow) => isTurnOf(flow, userId)).length);
 
-/** The newest flow of a file, or the one that produced it. */
-export const useFileFlow = (fileId) =>
-    useFlows(
+/** The newest flow of a file, or the one that produced it. Its editors learn of it only online. */
+export function useFileFlow({ id, mime }) {
+    const { items } = usePagedList(mime === 'application/pdf' && '/signature-flows', {
+        fileId: id,
+        limit: 1,
+    });
+    const held = useFlows(
         (flows) =>
             flows
-                .filter((flow) => flow.fileId === fileId || flow.signedFileId === fileId)
+                .filter((flow) => flow.fileId === id || flow.signedFileId === id)
                 .sort((a, b) => (a.id < b.id ? 1 : -1))[0],
     );
+    return items[0] ?? held;
+}
+
+export function useSavedSignatureId() {
+    const { savedSignatures, userId } = useWorkspace();
+    return useStore(savedSignatures, ({ byId }) => byId[userId]?.signatureImageId);
+}

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { offline } from '../../../../domain/errors.js';
+import { FILE_CHANGED, isTurnOf, whyCannotSign } from '../../../../domain/signing.js';
+import { useSheet } from '../../hooks/useSheet.js';
+import { useOnline, useWorkspace } from '../../hooks/useWorkspace.js';
+import { colors, space } from '../../theme/index.js';
+import { dotted, nameOf } from '../../utils/wording.js';
+import { ActionButton } from '../common/ActionButton.js';
+import { Line } from '../ui/Line.js';
+import { Notice } from '../ui/Notice.js';
+import { EndingSheet } from './EndingSheet.js';
+import { SignSheet } from './SignSheet.js';
+import { describeStep } from './wording.js';
+
+function noticeFor(flow, userId, people, online) {
+    const lastStep = flow.events[flow.events.length - 1];
+    if (flow.status === 'completed') return { tone: 'success', text: 'Everyone has signed' };
+    if (flow.status === 'declined')
+        return { tone: 'error', text: dotted(describeStep(lastStep, people), lastStep.reason) };
+    if (flow.fileChanged) return { tone: 'error', text: FILE_CHANGED };
+
+    const place = flow.signerIds.indexOf(userId);
+    const waiting = `Waiting for ${nameOf(people[flow.signerIds[flow.currentIndex]])}`;
+    if (place < 0) return { text: waiting };
+    if (place < flow.currentIndex) return { tone: 'success', text: `You have signed. ${waiting}` };
+    const obstacle = online ? whyCannotSign(flow, userId) : offline().message;
+    return obstacle
+        ? { tone: 'warning', text: obstacle }
+        : { text: 'Tap the page to move your signature' };
+}
+
+/** The foot of the Sign screen: where the flow stands, and what this person can do about it. */
+export const SigningPanel = ({ flow, placement, isShown }) => {
+    const navigation = useNavigation();
+    const { signing, people, userId } = useWorkspace();
+    const names = useStore(people, ({ byId }) => byId);
+    const online = useOnline();
+    const [sheet, show] = useSheet();
+    const isOpen = flow.status === 'in_progress';
+    const isStillToSign = isOpen && flow.signerIds.indexOf(userId) >= flow.currentIndex;
+    const isMyTurn = isTurnOf(flow, userId);
+
+    const decline = () =>
+        show(EndingSheet, {
+            title: 'Decline to sign?',
+            action: 'Decline to sign',
+            onEnd: (reason) => signing.decline(flow.id, reason),
+        });
+    const cancel = () =>
+        show(EndingSheet, {
+            title: 'Cancel this request?',
+            action: 'Cancel for everyone',
+            onEnd: (reason) => signing.cancel(flow.id, reason),
+        });
+
+    return (
+        <View style={styles.panel}>
+            <Notice {...noticeFor(flow, userId, names, online)} />
+            <Line gap={space.gap}>
+                {isOpen && flow.starterId === userId ? (
+                    <ActionButton
+                        kind="outline"
+                        title="Cancel request"
+                        onPress={cancel}
+                        style={styles.button}
+                    />
+                ) : (
+                    isMyTurn && (
+                        <ActionButton
+                            kind="outline"
+                            title="Decline"
+                            onPress={decline}
+                            style={styles.button}
+                        />
+                    )
+                )}
+                {isStillToSign && (
+                    <ActionButton
+                        title="Sign"
+                        icon="draw"
+                        disabled={!online || !isShown || Boolean(whyCannotSign(flow, userId))}
+                        onPress={() => show(SignSheet, { flow, placement })}
+                        style={styles.button}
+                    />
+                )}
+                {flow.signedFileId && (
+                    <ActionButton
+                        title="Open the signed copy"
+                        onPress={() => navigation.navigate('FileViewer', { id: flow.signedFileId })}
+                        style={styles.button}
+                    />
+                )}
+            </Line>
+            {sheet}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    panel: {
+        gap: 10,
+        padding: space.gap,
+        borderTopWidth: 1,
+        borderTopColor: colors.border,
+        backgroundColor: colors.card,
+    },
+    button: { flexGrow: 1 },
+});
