@@ -58,7 +58,7 @@ export function fullTextIndex(table) {
                 order by key desc limit ${limit}`
             : sql`select entry.key, entry.id from ${sql.id(wordsTable)} as hit
                 cross join ${sql.id(table)} as entry on entry.key = hit.rowid
-                where hit.words match ${expression} and hit.rowid < cast(${before} as integer)
+                where hit.${sql.id(wordsTable)} match ${expression} and hit.rowid < cast(${before} as integer)
                 order by hit.rowid desc limit ${limit}`;
         return (await query.execute(db)).rows;
     }
