@@ -67,7 +67,7 @@ export const TextView = ({ file }) => {
 
     const { text, truncated, problem } = extracted;
     if (problem) return <NoPreview file={file} problem={problem} />;
-    if (!text.trim()) return <NoPreview file={file} text="There is no text here to show." />;
+    if (!text.trim()) return <NoPreview file={file} text="No text could be read from this file." />;
 
     const kind = fileKind(file);
     return (

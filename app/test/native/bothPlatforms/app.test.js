@@ -41,6 +41,8 @@ const RECORDS = {
     account: 'GET /users/:id',
     attendance: 'GET /users/:id',
     'hand-over': 'GET /users/:id',
+    signatures: 'GET /signature-flows/:id',
+    'request-signatures': 'GET /files/:id',
 };
 
 function addressOf({ name, path }) {
