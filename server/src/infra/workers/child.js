@@ -1,10 +1,7 @@
-import { getPriority, setPriority } from 'node:os';
 import { Worker } from 'node:worker_threads';
 
-const LOWER_PRIORITY = 5;
 const maxBytes = Number(process.argv[2]) * 1024 * 1024;
 
-setPriority(Math.max(LOWER_PRIORITY, getPriority()));
 new Worker(new URL('./watchdog.js', import.meta.url), { workerData: { maxBytes } }).unref();
 
 // Ctrl-C reaches the whole process group, and must not look like a file that killed its worker.

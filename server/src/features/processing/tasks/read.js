@@ -2,7 +2,6 @@ import { MAX_OCR_PAGES } from '../../../../../domain/processing.js';
 import { TaskFailure } from '../../../infra/workers/pool.js';
 import { officeFormatOf, readerOf } from '../formats.js';
 import { toPassages } from './passages.js';
-import { countPictures, openPicture, PREVIEW_SIDE, previewsOf } from './pictures.js';
 
 const ENCRYPTED_OFFICE = Buffer.from('EncryptedPackage', 'utf16le');
 const ENCODINGS = { fffe: 'utf-16le', feff: 'utf-16be' };
@@ -13,12 +12,15 @@ async function isLockedOpenDocument(bytes) {
     return Object.values(entries).some((entry) => Buffer.from(entry).includes('encryption-data'));
 }
 
+// Each loads its library on first use, so that a new worker starts quickly.
 const READERS = {
     async picture({ bytes }) {
+        const { countPictures, openPicture, previewsOf } = await import('./pictures.js');
         const previews = await previewsOf(await openPicture(bytes));
         return { ...previews, scannedPages: [...Array(await countPictures(bytes)).keys()] };
     },
     async pdf({ bytes, wantsText }) {
+        const { PREVIEW_SIDE, previewsOf } = await import('./pictures.js');
         const { readPdfText, renderPage, withPdf } = await import('./pdf.js');
         return withPdf(bytes, async (document) => ({
             pageCount: document.getPageCount(),
