@@ -15,7 +15,7 @@ const entry = (title, icon, onPress, rest) => ({ title, icon, onPress, ...rest }
 function useSigningEntries(item) {
     const navigation = useNavigation();
     const awaitedId = useAwaitedSignature(item.id);
-    const flow = useFileFlow(item.id);
+    const flow = useFileFlow(item);
     if (isFolder(item)) return [];
 
     const canRequest = mayEdit(item) && !whyNotSignable(item) && flow?.status !== 'in_progress';
