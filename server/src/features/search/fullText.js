@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { inChunks, isAmong, isPostgres } from '../../infra/database/dialect.js';
 
 const MAX_BATCH = 1000;
+// FTS5 reads forwards much faster than backwards, so its rows are numbered down from here.
+const LAST_ROW = sql.lit(2 ** 35 - 1);
 
 // Tokens hold only letters, digits, '_' and '#', so quoting them needs no escapes.
 const SYNTAX = {
@@ -46,9 +48,9 @@ export function fullTextIndex(table) {
         await sql`insert or ignore into ${sql.id(table)} (id)
             select value ->> 'id' from ${given}`.execute(tx);
         await sql`insert or replace into ${sql.id(wordsTable)} (rowid, words)
-            select entry.key, given.value ->> 'words' from ${given}
+            select ${LAST_ROW} - entry.key, given.value ->> 'words' from ${given}
             cross join ${sql.id(table)} as entry on entry.id = given.value ->> 'id'
-            order by entry.key`.execute(tx);
+            order by entry.key desc`.execute(tx);
     }
 
     async function candidates(db, expression, before, limit) {
@@ -57,9 +59,10 @@ export function fullTextIndex(table) {
                 where words @@ ${expression}::tsquery and key < ${before}
                 order by key desc limit ${limit}`
             : sql`select entry.key, entry.id from ${sql.id(wordsTable)} as hit
-                cross join ${sql.id(table)} as entry on entry.key = hit.rowid
-                where hit.${sql.id(wordsTable)} match ${expression} and hit.rowid < cast(${before} as integer)
-                order by hit.rowid desc limit ${limit}`;
+                cross join ${sql.id(table)} as entry on entry.key = ${LAST_ROW} - hit.rowid
+                where hit.${sql.id(wordsTable)} match ${expression}
+                and hit.rowid > ${LAST_ROW} - cast(${before} as integer)
+                order by hit.rowid limit ${limit}`;
         return (await query.execute(db)).rows;
     }
 
@@ -74,8 +77,9 @@ export function fullTextIndex(table) {
             if (!ids.length) return;
             const isRemoved = isAmong(tx, 'id', ids);
             if (!isPostgres(tx)) {
-                const keys = tx.selectFrom(table).select('key').where(isRemoved);
-                await tx.deleteFrom(wordsTable).where('rowid', 'in', keys).execute();
+                const row = sql`${LAST_ROW} - key`.as('row');
+                const rows = tx.selectFrom(table).select(row).where(isRemoved);
+                await tx.deleteFrom(wordsTable).where('rowid', 'in', rows).execute();
             }
             await tx.deleteFrom(table).where(isRemoved).execute();
         },
