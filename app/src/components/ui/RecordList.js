@@ -49,6 +49,8 @@ export const RecordList = (props) => {
             refreshing={reloading}
             maintainVisibleContentPosition={SHOW_NEW_ROWS}
             keyboardShouldPersistTaps="handled"
+            // So that a keyboard can scroll a list whose rows are not buttons.
+            tabIndex={0}
             contentContainerStyle={styles.content}
             {...list}
         />
