@@ -8,15 +8,21 @@ export function createSignIns({ storage, secrets }) {
     const read = async (key) => parse(await disk.getItem(key));
     const write = (key, value) => disk.setItem(key, JSON.stringify(value));
 
+    const readAccounts = async () => (await read('accounts')) ?? [];
+    const othersThan = async ({ scope }) =>
+        (await readAccounts()).filter((other) => other.scope !== scope);
+
     const readFarewells = async () => parse(await secrets.get('farewells')) ?? [];
     const writeFarewells = (farewells) => secrets.set('farewells', JSON.stringify(farewells));
 
     return {
         readServerUrl: () => read('serverUrl'),
         saveServerUrl: (serverUrl) => write('serverUrl', serverUrl),
-        /** `{serverUrl, companyCode, user, scope}` of whoever's data is here, or null. */
-        readAccount: () => read('account'),
-        saveAccount: (account) => write('account', account),
+        /** `{serverUrl, companyCode, user, scope}` of each person whose data is here, newest first. */
+        readAccounts,
+        saveAccount: async (account) =>
+            write('accounts', [account, ...(await othersThan(account))]),
+        forgetAccount: async (account) => write('accounts', await othersThan(account)),
 
         /** Both tokens, or null unless they were issued to this account. */
         async readTokens({ scope }) {
@@ -31,7 +37,6 @@ export function createSignIns({ storage, secrets }) {
             await secrets.set('refresh', JSON.stringify({ scope, token: refreshToken }));
             await write('access', { scope, token: accessToken });
         },
-        forgetAccount: () => disk.removeItem('account'),
         async forgetTokens() {
             await disk.removeItem('access');
             await secrets.remove('refresh');

@@ -31,6 +31,8 @@ export function createClient(platform) {
     const post = (url, data, headers) =>
         createTransport(store.getState().serverUrl)({ method: 'POST', url, data, headers });
     const sendFarewells = () => signIns.sendFarewells().catch((error) => console.warn(error));
+    const showStorageFault = ({ message }) =>
+        store.setState({ notice: `This device's storage failed: ${message}` });
     let closing = Promise.resolve();
     let farewellTimer;
 
@@ -42,23 +44,35 @@ export function createClient(platform) {
         await workspace.lifecycle.run('start');
     }
 
+    async function erase(workspace) {
+        await workspace.lifecycle.run('erase');
+        await signIns.forgetAccount(workspace.account);
+    }
+
+    async function windDown(workspace, reason) {
+        const { account, lifecycle } = workspace;
+        await lifecycle.run('stop');
+        await lifecycle.run('signOut');
+        const tokens = await signIns.readTokens(account);
+        if (tokens && reason === 'requested') await signIns.addFarewell(account, tokens);
+        if (tokens) await signIns.forgetTokens();
+        // What is unsent outlives an expired sign-in, whichever browser tab noticed it first.
+        const isKept = (await signIns.readAccounts()).some(({ scope }) => scope === account.scope);
+        if (reason !== 'expired' && !(reason === 'signedOut' && isKept)) await erase(workspace);
+    }
+
     function close(reason) {
         const { workspace } = store.getState();
+        if (!workspace) return closing;
         store.setState({ workspace: null, notice: NOTICES[reason] ?? null });
-        closing = (async () => {
-            await workspace.lifecycle.run('stop');
-            await workspace.lifecycle.run('signOut');
-            const tokens = await signIns.readTokens(workspace.account);
-            if (tokens && reason === 'requested')
-                await signIns.addFarewell(workspace.account, tokens);
-            if (tokens) await signIns.forgetTokens();
-            // What is unsent outlives an expired sign-in, whichever browser tab noticed it first.
-            const isLastAccount = (await signIns.readAccount())?.scope === workspace.account.scope;
-            if (reason === 'expired' || (reason === 'signedOut' && isLastAccount)) return;
-            await workspace.lifecycle.run('erase');
-            if (isLastAccount) await signIns.forgetAccount();
-        })();
-        return closing;
+        return (closing = windDown(workspace, reason).catch(showStorageFault));
+    }
+
+    async function resumeSignIn() {
+        store.setState({ serverUrl: (await signIns.readServerUrl()) ?? device.defaultServerUrl });
+        const [account] = await signIns.readAccounts();
+        const tokens = account && (await signIns.readTokens(account));
+        if (tokens) await open(account, tokens);
     }
 
     async function enter({ user, companyCode, ...tokens }) {
@@ -72,26 +86,34 @@ export function createClient(platform) {
     }
 
     // The data that an expired sign-in left behind goes too, once its account is known to be disabled.
-    async function eraseIfLast({ companyCode, username }) {
-        const account = await signIns.readAccount();
-        const isSame =
-            account?.serverUrl === store.getState().serverUrl &&
-            account.companyCode === companyCode &&
-            account.user.username === username;
-        if (!isSame) return;
-        const idle = createWorkspace({ platform, account, signIns, initialTokens: {} });
-        await idle.lifecycle.run('erase');
-        await signIns.forgetAccount();
+    async function eraseLeftovers({ companyCode, username }) {
+        const account = (await signIns.readAccounts()).find(
+            (kept) =>
+                kept.serverUrl === store.getState().serverUrl &&
+                kept.companyCode === companyCode &&
+                kept.user.username === username,
+        );
+        if (account)
+            await erase(createWorkspace({ platform, account, signIns, initialTokens: {} }));
+    }
+
+    /** Takes what the `credentials` schema gives. */
+    async function signIn(credentials) {
+        store.setState({ notice: null });
+        const body = { ...credentials, deviceName: device.name };
+        const reply = await post('/auth/login', body).catch(async (error) => {
+            if (error.code === ACCOUNT_DISABLED) await eraseLeftovers(credentials);
+            throw error;
+        });
+        const granted = { ...reply, companyCode: credentials.companyCode };
+        if (!reply.user.mustChangePassword) return enter(granted);
+        store.setState({ issued: { granted, credentials } });
     }
 
     return {
         ...store,
         async start() {
-            const serverUrl = (await signIns.readServerUrl()) ?? device.defaultServerUrl;
-            store.setState({ serverUrl });
-            const account = await signIns.readAccount();
-            const tokens = account && (await signIns.readTokens(account));
-            if (tokens) await open(account, tokens);
+            await resumeSignIn().catch(showStorageFault);
             store.setState({ ready: true });
             sendFarewells();
             farewellTimer = setInterval(sendFarewells, FAREWELL_RETRY_MS);
@@ -103,24 +125,23 @@ export function createClient(platform) {
             await store.getState().workspace?.lifecycle.run('stop');
         },
 
-        /** Takes what the `credentials` schema gives. */
-        async signIn(credentials) {
-            store.setState({ notice: null });
-            const body = { ...credentials, deviceName: device.name };
-            const reply = await post('/auth/login', body).catch(async (error) => {
-                if (error.code === ACCOUNT_DISABLED) await eraseIfLast(credentials);
-                throw error;
-            });
-            const signIn = { ...reply, companyCode: credentials.companyCode };
-            if (!reply.user.mustChangePassword) return enter(signIn);
-            store.setState({ issued: { signIn, password: credentials.password } });
-        },
+        signIn,
         async replaceIssuedPassword(newPassword) {
-            const { signIn, password } = store.getState().issued;
-            const tokens = await post('/auth/refresh', { refreshToken: signIn.refreshToken });
+            const { granted, credentials } = store.getState().issued;
+            const tokens = await post('/auth/refresh', { refreshToken: granted.refreshToken });
             const headers = { authorization: `Bearer ${tokens.accessToken}` };
-            await post('/auth/password', { currentPassword: password, newPassword }, headers);
-            await enter({ ...signIn, ...tokens });
+            try {
+                await post(
+                    '/auth/password',
+                    { currentPassword: credentials.password, newPassword },
+                    headers,
+                );
+            } catch (error) {
+                if (!error.fields?.currentPassword) throw error;
+                // An earlier try changed it, and its reply was lost.
+                return signIn({ ...credentials, password: newPassword });
+            }
+            await enter({ ...granted, ...tokens });
         },
         cancelSignIn: () => store.setState({ issued: null }),
         async signOut() {

@@ -54,12 +54,40 @@ test('a disabled account is signed out and its data erased; a reset keeps the da
     await eventually(() => !phones[0].platform.dump().includes(leaver.id));
     assert.ok(phones[1].platform.dump().includes('Leaver'));
 
+    await phones[1].client.signIn(admin.credentials);
+    await phones[1].client.signOut();
     await admin.patch(`/users/${forgetful.id}`, { active: false });
     await assert.rejects(
         phones[1].client.signIn({ ...forgetful.credentials, password: 'issued afresh' }),
         /account disabled/,
     );
     assert.ok(!phones[1].platform.dump().includes(forgetful.id));
+});
+
+test('a keychain that fails at launch leads to Sign-in, with the cause', async (t) => {
+    const { admin } = await server.company();
+    const phone = await startPhone(t, server, admin);
+    t.mock.method(phone.platform.secrets, 'get', () => Promise.reject(new Error('locked')), {
+        times: 1,
+    });
+    await phone.restart();
+    const { ready, notice } = phone.client.getState();
+    assert.deepEqual([ready, notice], [true, "This device's storage failed: locked"]);
+    await phone.client.signIn(admin.credentials);
+    assert.equal(phone.workspace.userId, admin.id);
+});
+
+test('the first password can be saved again after its reply is lost', async (t) => {
+    const newcomer = await (await server.company()).hire({ mustChangePassword: true });
+    const phone = await startPhone(t, server);
+    await phone.client.signIn(newcomer.credentials);
+    phone.proxy.fault = ({ url }) => url === '/auth/password' && { dropReply: true };
+    await assert.rejects(phone.client.replaceIssuedPassword('my own password'), {
+        code: 'OFFLINE',
+    });
+    phone.proxy.fault = null;
+    await phone.client.replaceIssuedPassword('my own password');
+    assert.equal(phone.workspace.userId, newcomer.id);
 });
 
 test('a sign-out made offline reaches the server later', async (t) => {

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { colors, space } from '../../theme/index.js';
@@ -9,12 +10,19 @@ const useQuestion = create(() => ({ question: null }));
 
 /** Asks `{title, text?, action, danger?}`, and resolves with whether the action was chosen. */
 export function confirm(question) {
-    useQuestion.getState().question?.resolve(false);
+    withdraw();
     return new Promise((resolve) => useQuestion.setState({ question: { ...question, resolve } }));
+}
+
+function withdraw() {
+    useQuestion.getState().question?.resolve(false);
+    useQuestion.setState({ question: null });
 }
 
 export const ConfirmHost = () => {
     const { question } = useQuestion();
+    // A question left open at the end of a sign-in is not for whoever signs in next.
+    useEffect(() => withdraw, []);
     if (!question) return null;
 
     const answer = (chosen) => () => {
