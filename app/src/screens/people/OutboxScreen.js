@@ -76,7 +76,10 @@ export const OutboxScreen = () => {
                 cards
                 items={[
                     ...writes,
-                    ...uploads.filter(({ id }) => !writes.some((write) => write.id === id)),
+                    ...uploads.filter(
+                        ({ id, isDelivered }) =>
+                            !isDelivered && !writes.some((write) => write.id === id),
+                    ),
                 ]}
                 renderItem={renderItem}
                 placeholder={{

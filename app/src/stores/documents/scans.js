@@ -1,3 +1,5 @@
+import { unavailable } from '../../../../domain/errors.js';
+import { UPLOAD_GONE } from '../../../../domain/files.js';
 import { newKey } from '../../utils/keys.js';
 import { destinationOf } from './locations.js';
 
@@ -11,21 +13,40 @@ export function createScans({ http, outbox, transfers }, showChanges) {
     const pagesOf = (scanId) =>
         transfers.getState().items.filter(({ meta }) => meta?.scanId === scanId);
 
+    const dropPages = ({ scanId }) =>
+        Promise.all(pagesOf(scanId).map(({ id }) => transfers.cancel(id)));
+
+    async function sendPagesAgain(payload) {
+        await outbox.rewrite(payload.scanId, {
+            ...payload,
+            uploadIds: payload.uploadIds.map(() => null),
+        });
+        for (const { id } of pagesOf(payload.scanId)) await transfers.sendAgain(id);
+        // Temporary, so that the scan stays queued.
+        throw unavailable('The pages are being sent again');
+    }
+
     outbox.define(SCAN, {
         describe: ({ name }) => `Scan “${name}”`,
         isReady: ({ uploadIds }) => uploadIds.every(Boolean),
-        async send({ name, location, uploadIds }, stamp) {
+        async send(payload, stamp) {
+            const { scanId, name, location, uploadIds } = payload;
             const folderId = destinationOf(location);
-            await http.post('/scans', { name, folderId, uploadIds, ...stamp });
+            await http.post('/scans', { name, folderId, uploadIds, ...stamp }).catch((error) => {
+                if (error.code !== UPLOAD_GONE || !pagesOf(scanId).length) throw error;
+                return sendPagesAgain(payload);
+            });
+            await dropPages(payload);
             showChanges();
         },
-        onDiscard: ({ scanId }) =>
-            Promise.all(pagesOf(scanId).map(({ id }) => transfers.cancel(id))),
+        onDiscard: dropPages,
     });
 
     const find = (scanId) => outbox.getState().items.find(({ id }) => id === scanId);
 
     transfers.define(SCAN, {
+        // The server keeps an unused upload for a week, and a scan may wait longer.
+        staysUntilCancelled: true,
         async onDone({ uploadId }, { meta: { scanId, page } }) {
             await outbox.load();
             const payload = find(scanId)?.payload;

@@ -11,6 +11,8 @@ const UNREADABLE = {
     message: 'This file could not be read from the device. Remove it and add it again.',
 };
 
+const isIdle = ({ failure, isDelivered }) => Boolean(failure || isDelivered);
+
 /**
  * Uploads that wait for the server, beside the outbox so that they hold up no text. State:
  * `{items}`, oldest first, each with its `status` ('waiting', 'sending' or 'failed'), `sentBytes`
@@ -42,7 +44,8 @@ export function createTransfers(workspace, { uploader, copies }) {
         const shown = new Map(items().map((item) => [item.id, item]));
         const next = stored.map((record) => {
             const held = shown.get(record.id);
-            if (held && Boolean(held.failure) === Boolean(record.failure)) return held;
+            if (held && isIdle(held) === isIdle(record) && !held.failure === !record.failure)
+                return held;
             const sentBytes = record.isSent ? record.sizeBytes : 0;
             return { ...record, sentBytes, status: record.failure ? 'failed' : 'waiting' };
         });
@@ -59,7 +62,7 @@ export function createTransfers(workspace, { uploader, copies }) {
     async function deliver(id, stopper) {
         const { signal } = stopper;
         const item = await ledger.read(id);
-        if (!item || item.failure) return;
+        if (!item || isIdle(item)) return;
         async function note(changes) {
             // Another tab has cancelled it.
             if (!(await ledger.change(id, changes))) stopper.abort();
@@ -70,8 +73,9 @@ export function createTransfers(workspace, { uploader, copies }) {
         await note({ result });
         stopIfCancelled(signal);
         if (result.file) await copies.adopt(result.file, item);
-        await handlers.get(item.tag).onDone(result, item);
-        await remove(item);
+        const { onDone, staysUntilCancelled } = handlers.get(item.tag);
+        await onDone(result, item);
+        await (staysUntilCancelled ? note({ isDelivered: true }) : remove(item));
         failures = 0;
     }
 
@@ -105,7 +109,7 @@ export function createTransfers(workspace, { uploader, copies }) {
         for (const item of items()) {
             if (!running || active.size >= MAX_AT_ONCE) return;
             const lane = laneOf(item);
-            if (!item.failure && !active.has(lane) && !resting.has(lane)) begin(item, lane);
+            if (!isIdle(item) && !active.has(lane) && !resting.has(lane)) begin(item, lane);
         }
     }
 
@@ -138,6 +142,7 @@ export function createTransfers(workspace, { uploader, copies }) {
         /**
          * `onDone({file, uploadId, sha256}, item)` runs at least once, and the item stays until it
          * resolves. Optional: `onCancel(item)`, and `lane(item)`; a lane's items go in order.
+         * With `staysUntilCancelled`, a delivered item keeps its bytes, for `sendAgain`.
          */
         define: (tag, handler) => void handlers.set(tag, handler),
         /**
@@ -156,6 +161,15 @@ export function createTransfers(workspace, { uploader, copies }) {
         /** With a new `target`, the bytes that the server already has are used for that. */
         async retry(id, target) {
             await ledger.change(id, { failure: null, ...(target && { target, result: null }) });
+            await wake();
+        },
+        async sendAgain(id) {
+            await ledger.change(id, {
+                isDelivered: false,
+                isSent: false,
+                uploadId: null,
+                result: null,
+            });
             await wake();
         },
         async cancel(id) {

@@ -57,7 +57,7 @@ test('an upload whose folder was taken away waits, and can go to another', async
     assert.equal(await contentOf(ben, file.id, 1), 'a day of work');
 });
 
-test('a scan made offline survives a restart, and becomes one PDF', async (t) => {
+test('a scan made offline survives a restart and the loss of its uploads, and becomes one PDF', async (t) => {
     const [ana] = await staff();
     const phone = await startPhone(t, server, ana);
     const photo = (background) =>
@@ -74,7 +74,14 @@ test('a scan made offline survives a restart, and becomes one PDF', async (t) =>
     await phone.restart();
     await phone.workspace.outbox.discard(phone.workspace.outbox.getState().items[1].id);
     assert.equal(phone.workspace.transfers.getState().items.length, 2);
+
+    phone.proxy.fault = ({ url }) => url === '/scans' && { drop: true };
     phone.setOnline(true);
+    const uploadIds = () => phone.workspace.outbox.getState().items[0].payload.uploadIds;
+    await eventually(() => uploadIds().every(Boolean));
+    for (const id of uploadIds())
+        await ana.must('DELETE', `/uploads/${id}`, undefined, { 'tus-resumable': '1.0.0' });
+    phone.proxy.fault = null;
 
     await drained(phone.workspace);
     const [file, ...others] = await ana.list('/files');
