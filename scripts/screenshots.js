@@ -19,7 +19,7 @@ const page = await browser.newPage({ viewport: { width: WIDTH, height: HEIGHT } 
 const SCENES = [
     () => page.goto(server.url).then(() => submitSignIn(page, people.mai.credentials)),
     () => tab(page, 'Chats').click(),
-    () => chatRow(page, 'Warehouse team').click(),
+    () => chatRow(page, 'Operations').click(),
     async () => {
         await button(page, 'Back').click();
         await tab(page, 'Documents').click();

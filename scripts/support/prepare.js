@@ -12,7 +12,8 @@ function filesIn(place) {
 /** Runs `make` unless the stamp file says that it was done for these very sources. */
 function whenStale(stampFile, sources, make) {
     const hash = createHash('sha256').update(process.versions.modules);
-    for (const file of sources.flatMap(filesIn)) hash.update(file).update(readFileSync(file));
+    for (const file of sources.flatMap(filesIn))
+        hash.update(path.relative(ROOT, file)).update(readFileSync(file));
     const [stamp, digest] = [path.join(ROOT, stampFile), hash.digest('hex')];
     if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
     make();
