@@ -192,3 +192,17 @@ test('a saved signature is private; a reset removes it and is noted in the trail
     assert.equal(await back.status('GET', `/files/${signatureImageId}/content`), 404);
     assert.ok((await signAs(back, flow)).events.at(-1).passwordResetAt);
 });
+
+test('a signed copy takes no new version, and all who see its flow can read it', async () => {
+    const flow = await start(first);
+    await owner.post(`/files/${flow.fileId}/grants`, { role: 'editor', userId: second.id });
+    const { signedFileId, currentSha256 } = await signAs(first, flow);
+    const copy = `/files/${signedFileId}`;
+    const uploadId = await owner.upload(await pdfOf({ words: 'Other terms' }));
+
+    assert.equal(await owner.status('POST', `${copy}/versions`, { uploadId, baseVersion: 1 }), 409);
+    for (const person of [owner, first, second]) {
+        assert.equal((await person.get(copy)).sha256, currentSha256);
+    }
+    assert.equal(await admin.status('GET', copy), 404);
+});

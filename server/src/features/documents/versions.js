@@ -13,6 +13,7 @@ import { changeTree } from './tree.js';
 /** Gives a file that the actor can edit new content. Call it inside `changeTree`. */
 export async function addVersion(context, tx, actor, id, content, restoredFrom) {
     const item = await requireItem(tx, actor, 'file', id, 'editor');
+    await context.hooks.run('document:replacing', tx, id);
     const row = await insertVersion(context, tx, actor, id, content, { restoredFrom });
     const { version, sizeBytes, updatedAt } = row;
     await tx.updateTable('documents').set({ sizeBytes, updatedAt }).where('id', '=', id).execute();

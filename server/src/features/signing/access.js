@@ -71,10 +71,17 @@ export async function flowsForDevice(db, actor, ids) {
 /** The versions of a PDF that a flow lets the actor read. */
 export async function versionsLent(db, actor, { id, purpose }) {
     if (purpose !== 'signing' && purpose !== 'document') return false;
-    const flows =
-        purpose === 'signing'
-            ? selectVisible(db, actor).clearSelect().select('signatureFlows.id')
-            : flowsOf(db, actor.id);
+    // Whoever sees a flow reads what it made. Editors read the original by their own grant.
+    const flows = selectVisible(db, actor)
+        .clearSelect()
+        .select('signatureFlows.id')
+        .where((eb) =>
+            eb('signatureFlows.fileId', '!=', id).or(
+                'signatureFlows.id',
+                'in',
+                flowsOf(db, actor.id),
+            ),
+        );
     const rows = await db
         .selectFrom('flowFiles')
         .select('version')

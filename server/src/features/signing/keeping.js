@@ -1,3 +1,4 @@
+import { conflict } from '../../../../domain/errors.js';
 import { isAmong } from '../../infra/database/dialect.js';
 import { noteFlow } from './steps.js';
 
@@ -14,6 +15,15 @@ export async function keptAmong(db, fileIds) {
         .where((eb) => eb('status', '=', 'in_progress').or('currentIndex', '>', 0))
         .execute();
     return rows.map(({ fileId }) => fileId);
+}
+
+/** A signed copy has one version, so that whoever opens it sees what was signed. */
+export async function refuseIfSignedCopy(db, fileId) {
+    const flow = await selectLent(db, [fileId])
+        .select('flowId')
+        .where('signedFileId', '=', fileId)
+        .executeTakeFirst();
+    if (flow) throw conflict('A signed copy cannot be changed. Upload this as a new file.');
 }
 
 export async function savedAmong(db, fileIds) {

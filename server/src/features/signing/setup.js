@@ -1,7 +1,7 @@
 import { syncRecords } from '../sync/records.js';
 import { flowsForDevice, versionsLent } from './access.js';
 import { endFlowsNeeding } from './ending.js';
-import { keptAmong, removeFlowsOf, savedAmong } from './keeping.js';
+import { keptAmong, refuseIfSignedCopy, removeFlowsOf, savedAmong } from './keeping.js';
 import { destroySignatures, findSavedSignature } from './savedSignatures.js';
 import { noteFlow, openFlowsOfFile } from './steps.js';
 
@@ -11,6 +11,7 @@ export function setup(context) {
     syncRecords(context, 'savedSignature', findSavedSignature);
 
     hooks.add('file:readable', versionsLent);
+    hooks.add('document:replacing', refuseIfSignedCopy);
     hooks.add('documents:kept', keptAmong);
     hooks.add('files:inUse', keptAmong);
     hooks.add('files:inUse', savedAmong);
