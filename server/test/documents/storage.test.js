@@ -4,6 +4,8 @@ import { after, before, test } from 'node:test';
 import { sweepStorage } from '../../src/features/files/sweep.js';
 import { referencedBlobs } from '../../src/infra/blobs/references.js';
 import { startTestServer } from '../support/server.js';
+import { signAs, signingBody, startSigning } from '../support/signing.js';
+import { addPhoto } from '../support/work.js';
 import {
     addVersion,
     bytesOf,
@@ -78,11 +80,34 @@ test('the quota refuses early, holds against racing uploads and copies, and free
     await refused(replies[loser], 413, 'QUOTA_EXCEEDED');
 
     const file = replies[1 - loser].json;
-    const another = { ...TUS, 'upload-length': 600 * KB };
+    const another = { ...TUS, 'upload-length': 2048 * KB + 1 };
     await refused(admin.request('POST', '/uploads', undefined, another), 413, 'QUOTA_EXCEEDED');
     await refused(admin.request('POST', `/files/${file.id}/copy`), 413, 'QUOTA_EXCEEDED');
     await deleteForGood(admin, file);
     assert.equal((await save(ids[loser])).status, 200);
+});
+
+test('a full quota stops neither selfies nor signing, but the floor of free disk does', async (t) => {
+    const { admin, hire } = await server.company();
+    const ann = await hire();
+    const flow = await startSigning(admin, [ann, admin]);
+    const { usedBytes } = await admin.get('/storage');
+    await admin.addFile('filler.bin', randomBytes(1024 * KB - usedBytes));
+
+    await addPhoto(ann, 'selfie');
+    for (const purpose of ['document', 'chat']) {
+        const file = { uploadId: await ann.upload('x'), name: 'x.txt', purpose };
+        await refused(ann.request('POST', '/files', file), 413, 'QUOTA_EXCEEDED');
+    }
+    await signAs(ann, flow);
+
+    const body = await signingBody(admin, flow);
+    const sign = () => admin.request('POST', `/signature-flows/${flow.id}/sign`, body);
+    t.after(() => (server.context.settings.MIN_FREE_DISK_MB = 0));
+    server.context.settings.MIN_FREE_DISK_MB = 2 ** 40;
+    await refused(sign(), 413, 'STORAGE_FULL');
+    server.context.settings.MIN_FREE_DISK_MB = 0;
+    assert.equal((await sign()).json.status, 'completed');
 });
 
 test('under the floor of free disk, uploads are refused while chat and downloads go on', async (t) => {

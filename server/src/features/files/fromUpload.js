@@ -1,6 +1,7 @@
 import { writeOnce } from '../sync/queuedWrites.js';
-import { getFile } from './access.js';
+import { getFile, isPersonal } from './access.js';
 import { uploadedContent } from './content.js';
+import { MAX_BYTES_PAST_QUOTA } from './quota.js';
 import { insertFile } from './store.js';
 import { spendUpload } from './uploads.js';
 
@@ -26,7 +27,10 @@ export async function saveUpload(context, actor, body, write) {
 export const createFile = (context, actor, body) =>
     saveUpload(context, actor, body, async (tx, content) => {
         const file = { ...body, content };
-        if (body.purpose !== 'document') return insertFile(context, tx, actor, file);
+        if (body.purpose !== 'document') {
+            const pastQuota = isPersonal(body) && content.sizeBytes <= MAX_BYTES_PAST_QUOTA;
+            return insertFile(context, tx, actor, file, { pastQuota });
+        }
         const [id] = await context.hooks.run('documents:add', tx, actor, file);
         return id;
     });

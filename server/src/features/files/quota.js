@@ -4,6 +4,9 @@ import { QUOTA_EXCEEDED, STORAGE_FULL } from '../../../../domain/files.js';
 
 const MB = 1024 * 1024;
 
+/** Selfies and signatures up to this size pass the quota, so that check-in and signing go on. */
+export const MAX_BYTES_PAST_QUOTA = 2 * MB;
+
 export const quotaBytes = ({ COMPANY_QUOTA_MB }) =>
     COMPANY_QUOTA_MB ? COMPANY_QUOTA_MB * MB : null;
 

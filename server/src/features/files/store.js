@@ -43,9 +43,9 @@ export async function insertFiles(context, tx, actor, files, options) {
 }
 
 /** A file outside the document tree. Returns its id. */
-export async function insertFile(context, tx, actor, file) {
+export async function insertFile(context, tx, actor, file, options) {
     const id = newId();
-    await insertFiles(context, tx, actor, [{ ...file, id }]);
+    await insertFiles(context, tx, actor, [{ ...file, id }], options);
     return id;
 }
 

@@ -9,7 +9,7 @@ import { MAX_UPLOAD_BYTES } from '../../../../domain/limits.js';
 import { inChunks } from '../../infra/database/dialect.js';
 import { inTransaction } from '../../infra/database/transaction.js';
 import { newId, now } from '../../infra/ids.js';
-import { requireFreeDisk, requireRoom } from './quota.js';
+import { MAX_BYTES_PAST_QUOTA, requireFreeDisk, requireRoom } from './quota.js';
 
 // An upload is a row and a run of immutable parts. A part counts only once the row's offset has
 // moved past it, so any server can take the next request, and a stalled one can spoil nothing.
@@ -33,7 +33,9 @@ export async function getOwnUpload(db, actor, id) {
 export async function openUpload(context, actor, id, sizeBytes) {
     if (sizeBytes > MAX_UPLOAD_BYTES) throw tooLarge(FILE_TOO_LARGE_TEXT);
     const { companyId } = actor;
-    await requireRoom(context, companyId, sizeBytes);
+    // Its purpose is not known yet, so a small one meets the quota only when it is saved.
+    if (sizeBytes <= MAX_BYTES_PAST_QUOTA) await requireFreeDisk(context.settings, sizeBytes);
+    else await requireRoom(context, companyId, sizeBytes);
     const { open } = await context.db
         .selectFrom('uploads')
         .select((eb) => eb.fn.countAll().as('open'))

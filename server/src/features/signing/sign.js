@@ -6,6 +6,7 @@ import { spendConfirmation } from '../auth/ownPassword.js';
 import { addDocumentBeside } from '../documents/add.js';
 import { changeTree } from '../documents/tree.js';
 import { storeContent } from '../files/content.js';
+import { requireFreeDisk } from '../files/quota.js';
 import { insertFile } from '../files/store.js';
 import { getFlow } from './access.js';
 import { inWorker } from './pdfWork.js';
@@ -60,6 +61,7 @@ export async function sign(
         placement,
     });
     const name = signedName(shown.fileName);
+    await requireFreeDisk(context.settings, stamped.byteLength);
     const content = await storeContent(context, Buffer.from(stamped), name);
 
     return changeTree(db, actor.companyId, async (tx) => {
@@ -69,13 +71,10 @@ export async function sign(
 
         const currentIndex = flow.currentIndex + 1;
         const isLast = currentIndex === flow.signerIds.length;
+        const interim = { purpose: 'signing', name: flow.fileName, content };
         const fileId = isLast
             ? await addDocumentBeside(context, tx, actor, flow.fileId, { name, content })
-            : await insertFile(context, tx, actor, {
-                  purpose: 'signing',
-                  name: flow.fileName,
-                  content,
-              });
+            : await insertFile(context, tx, actor, interim, { pastQuota: true });
         await lendFile(tx, id, fileId, 1);
 
         const step = {
