@@ -128,3 +128,15 @@ test("a disabled approver's step moves up the chain, then to an admin", async ()
     assert.deepEqual(approversOf(await reread(halfway)), [chain.manager.id, company.admin.id]);
     assert.equal((await decide(company.admin, halfway, 'approved')).json.status, 'approved');
 });
+
+test("replacing a disabled approver keeps a later approver's step", async () => {
+    const company = await server.company();
+    const chain = await hireChain(company);
+    await company.admin.patch('/company', { approvalLevels: { overtime: 2 } });
+    const { id } = await chain.ana.post('/requests', OVERTIME);
+
+    await company.admin.patch(`/users/${chain.manager.id}`, { managerId: null });
+    await company.admin.patch(`/users/${chain.manager.id}`, { active: false });
+    const request = await chain.director.get(`/requests/${id}`);
+    assert.deepEqual(approversOf(request), [company.admin.id, chain.director.id]);
+});

@@ -56,6 +56,20 @@ export async function saveSteps(context, tx, before, steps) {
     }
 }
 
+const isPending = ({ decision }) => decision === 'pending';
+
+async function withStepMoved(tx, request, steps, stuck) {
+    const earlier = steps.slice(0, steps.indexOf(stuck));
+    const [moved] = await chooseSteps(tx, request, stuck.approverId, 1, earlier);
+    if (!moved) return steps;
+
+    const others = steps.filter((step) => step !== stuck);
+    const hasStep = others.some(({ approverId }) => approverId === moved.approverId);
+    // The last pending step is never dropped, or disabling an account would approve the request.
+    if (hasStep && others.some(isPending)) return others;
+    return steps.map((step) => (step === stuck ? moved : step));
+}
+
 /** Moves the steps of disabled approvers up the chain. With nobody to take one, it waits. */
 export async function replaceDisabledApprovers(context, tx, companyId) {
     const pending = tx
@@ -68,17 +82,21 @@ export async function replaceDisabledApprovers(context, tx, companyId) {
         .select('approverId')
         .whereRef('requestId', '=', 'requests.id')
         .where((eb) => eb.and({ decision: 'pending', active: false }));
-    const query = pending
-        .select(stuckSteps.orderBy('position').limit(1).as('leaverId'))
-        .where((eb) => eb.exists(stuckSteps));
+    const query = pending.where((eb) => eb.exists(stuckSteps));
+    const requests = await withStepsAndFiles(tx, await locked(tx, query).execute());
+    if (!requests.length) return;
 
-    for (const request of await withStepsAndFiles(tx, await locked(tx, query).execute())) {
-        const { steps, leaverId } = request;
-        const kept = steps.slice(
-            0,
-            steps.findIndex((step) => step.approverId === leaverId && step.decision === 'pending'),
-        );
-        const moved = await chooseSteps(tx, request, leaverId, steps.length - kept.length, kept);
-        if (moved.length) await saveSteps(context, tx, request, [...kept, ...moved]);
+    const leavers = await tx
+        .selectFrom('users')
+        .select('id')
+        .where((eb) => eb.and({ companyId, active: false }))
+        .execute();
+    const leaverIds = new Set(leavers.map(({ id }) => id));
+
+    for (const request of requests) {
+        let { steps } = request;
+        const stuck = steps.filter((step) => isPending(step) && leaverIds.has(step.approverId));
+        for (const step of stuck) steps = await withStepMoved(tx, request, steps, step);
+        if (steps !== request.steps) await saveSteps(context, tx, request, steps);
     }
 }
