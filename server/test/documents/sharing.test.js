@@ -197,3 +197,14 @@ test("an admin hands over a leaver's documents, with their shares, and it is log
     const { companyCode, username } = ann.credentials;
     assert.deepEqual(await namesIn(await server.signIn(companyCode, username)), []);
 });
+
+test("the last active member to leave takes the group's folder, though disabled ones remain", async () => {
+    const group = await makeGroup(ann, 'Rota', [bob]);
+    const file = await bob.addFile('week.txt', 'early', { folderId: group.folderId });
+    await admin.patch(`/users/${bob.id}`, { active: false });
+    await ann.delete(`/conversations/${group.id}/members/${ann.id}`);
+
+    assert.deepEqual(await namesIn(ann), ['Rota']);
+    await admin.patch(`/users/${bob.id}`, { active: true });
+    assert.equal((await ann.get(`/files/${file.id}`)).ownerId, ann.id);
+});

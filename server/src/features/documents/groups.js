@@ -1,6 +1,6 @@
 import { toAdmins, toMembers } from './access.js';
 import { announce, announceToPeople } from './announce.js';
-import { handOverTop } from './handover.js';
+import { handOverTop, hasActiveMember } from './handover.js';
 import { writeName } from './move.js';
 import { ensureAnchored, findAnchored, groupAnchor } from './places.js';
 import { traceItem } from './records.js';
@@ -39,13 +39,8 @@ export const followMembers = (context, db, { conversation, addedIds = [], remove
         const folder = await traceFolder(tx, conversation);
         if (!folder) return;
 
-        const member = await tx
-            .selectFrom('conversationMembers')
-            .select('userId')
-            .where('conversationId', '=', conversation.id)
-            .limit(1)
-            .executeTakeFirst();
-        if (member) return announce(context, tx, folder);
+        if (!removedIds.length || (await hasActiveMember(tx, folder)))
+            return announce(context, tx, folder);
         const heir = { id: removedIds.at(-1), companyId: conversation.companyId };
         await handOverTop(context, tx, heir, folder.id, heir, folder.name);
     });

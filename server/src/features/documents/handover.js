@@ -31,7 +31,7 @@ export async function handOverTop(context, tx, actor, id, heir, wantedName) {
     await finishHandover(context, tx, actor, id, heir);
 }
 
-async function hasActiveMember(tx, { anchor }) {
+export async function hasActiveMember(tx, { anchor }) {
     const member = await tx
         .selectFrom('conversationMembers')
         .innerJoin('users', 'users.id', 'userId')
