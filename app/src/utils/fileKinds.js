@@ -31,3 +31,10 @@ const SHOWN_VARIANTS = {
 
 /** What the viewer fetches to show this file, if it can show it at all. */
 export const shownVariant = (file) => SHOWN_VARIANTS[fileKind(file)];
+
+/** What a preview of this text leaves out, if anything. */
+export function whatIsLost(kind, text) {
+    if (!['csv', 'text'].includes(kind))
+        return 'This is the text alone, without layout or pictures.';
+    return text.includes('\ufffd') && 'This file is not UTF-8 text, so some of it cannot be shown.';
+}

@@ -5,7 +5,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useOpenedCopy } from '../../hooks/useLocalCopy.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors, space } from '../../theme/index.js';
-import { fileKind } from '../../utils/fileKinds.js';
+import { fileKind, whatIsLost } from '../../utils/fileKinds.js';
 import { ActionButton } from '../common/ActionButton.js';
 import { Type } from '../common/Type.js';
 import { Notice } from '../ui/Notice.js';
@@ -47,13 +47,13 @@ const Prose = ({ text }) => {
     );
 };
 
-const TextOnlyBar = ({ file }) => {
+const ElsewhereBar = ({ file, reason }) => {
     const { downloads } = useWorkspace();
     const [share, busy] = useAction(() => downloads.share(file));
     return (
         <View style={styles.bar}>
             <Type variant="detail" muted center>
-                This is the text alone, without layout or pictures.
+                {reason}
             </Type>
             <ActionButton kind="soft" title="Open in another app" onPress={share} busy={busy} />
         </View>
@@ -70,11 +70,12 @@ export const TextView = ({ file }) => {
     if (!text.trim()) return <NoPreview file={file} text="No text could be read from this file." />;
 
     const kind = fileKind(file);
+    const lost = whatIsLost(kind, text);
     return (
         <View style={styles.paper}>
             {truncated && <Notice text="This file is long, so only its beginning is shown." />}
             {kind === 'csv' ? <TableView text={text} /> : <Prose text={text} />}
-            {!['csv', 'text'].includes(kind) && <TextOnlyBar file={file} />}
+            {lost && <ElsewhereBar file={file} reason={lost} />}
         </View>
     );
 };
