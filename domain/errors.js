@@ -12,6 +12,8 @@ export class Refusal extends Error {
 
 export const ACCOUNT_DISABLED = 'ACCOUNT_DISABLED';
 export const PASSWORD_CHANGE_REQUIRED = 'PASSWORD_CHANGE_REQUIRED';
+/** An earlier request with this idempotency key took effect, but its record is not the answer. */
+export const ALREADY_SAVED = 'ALREADY_SAVED';
 export const OFFLINE = 'OFFLINE';
 
 /** The input is well formed, but breaks a rule. */

@@ -32,6 +32,7 @@ export const pageQuery = z.object({
 
 /** Spread into the body of every write that the outbox may send. */
 export const queuedWriteFields = {
+    isCorrection: z.boolean().optional(),
     idempotencyKey: z
         .string()
         .regex(/^[ -~]{1,200}$/, 'Invalid key')

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { REQUEST_TYPES, requestDetails } from '../../../../domain/requests.js';
-import { useFormKey } from '../../hooks/useFormKey.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useSendOnce } from '../../hooks/useSendOnce.js';
 import { ActionButton } from '../common/ActionButton.js';
 import { ChoiceField } from '../common/ChoiceField.js';
 import { DateField } from '../common/DateField.js';
@@ -32,7 +32,7 @@ const shownDetails = z.preprocess(
 
 /** A new request, or the `saved` draft. `onSubmit` is given the details, for a draft too. */
 export const RequestForm = ({ saved = BLANK, onSubmit }) => {
-    const idempotencyKey = useFormKey();
+    const sendOnce = useSendOnce();
     const [uploading, setUploading] = useState(false);
     const form = useSchemaForm({
         schema: shownDetails,
@@ -45,9 +45,7 @@ export const RequestForm = ({ saved = BLANK, onSubmit }) => {
             attachmentIds: saved.attachments.map(({ id }) => id),
             draft: false,
         },
-        // Keyed apart, so that submitting is never mistaken for a repeat of saving the draft.
-        onSubmit: (details) =>
-            onSubmit({ ...details, idempotencyKey: `${idempotencyKey}/${details.draft}` }),
+        onSubmit: (details) => sendOnce(details, onSubmit),
     });
     const [type, startDate] = useWatch({ control: form.control, name: ['type', 'startDate'] });
     useLeaveGuard(form);

@@ -7,10 +7,10 @@ import { confirm } from '../../components/ui/confirm.js';
 import { Page } from '../../components/ui/Page.js';
 import { RecordPage } from '../../components/ui/RecordPage.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useFormKey } from '../../hooks/useFormKey.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useSendOnce } from '../../hooks/useSendOnce.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors } from '../../theme/index.js';
 
@@ -26,13 +26,13 @@ const REMOVE_QUESTION = {
 
 const SiteForm = ({ site = BLANK, onDone }) => {
     const { sites, platform } = useWorkspace();
-    const idempotencyKey = useFormKey();
+    const sendOnce = useSendOnce();
     const { id, name, lat, lng, radiusM } = site;
     const form = useSchemaForm({
         schema: newSite,
         defaults: { name, lat: `${lat}`, lng: `${lng}`, radiusM: `${radiusM}` },
         async onSubmit(values) {
-            await (id ? sites.change(id, values) : sites.add({ ...values, idempotencyKey }));
+            await (id ? sites.change(id, values) : sendOnce(values, sites.add));
             onDone();
         },
     });

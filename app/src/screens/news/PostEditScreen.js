@@ -9,10 +9,10 @@ import { UploadButton } from '../../components/common/UploadButton.js';
 import { PostImage } from '../../components/news/PostView.js';
 import { Page } from '../../components/ui/Page.js';
 import { RecordPage } from '../../components/ui/RecordPage.js';
-import { useFormKey } from '../../hooks/useFormKey.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { usePost } from '../../hooks/useNews.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useSendOnce } from '../../hooks/useSendOnce.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 
 const BLANK = { title: '', body: '', imageId: null };
@@ -57,12 +57,10 @@ const PostForm = ({ post: { title, body, imageId } = BLANK, action, onSubmit }) 
 export const PostEditScreen = ({ navigation, route: { params = {} } }) => {
     const { news } = useWorkspace();
     const found = usePost(params.id);
-    const idempotencyKey = useFormKey();
+    const sendOnce = useSendOnce();
 
     async function save(post) {
-        await (params.id
-            ? news.change(params.id, post)
-            : news.publish({ ...post, idempotencyKey }));
+        await (params.id ? news.change(params.id, post) : sendOnce(post, news.publish));
         navigation.goBack();
     }
 

@@ -9,9 +9,9 @@ import { PRIORITY_LOOKS } from '../../components/tasks/looks.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { Page } from '../../components/ui/Page.js';
 import { RecordPage } from '../../components/ui/RecordPage.js';
-import { useFormKey } from '../../hooks/useFormKey.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useSendOnce } from '../../hooks/useSendOnce.js';
 import { useTask } from '../../hooks/useTasks.js';
 import { useTeam } from '../../hooks/useTeam.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
@@ -69,10 +69,10 @@ const EditForm = ({ task, onSaved }) => {
 export const TaskEditScreen = ({ navigation, route: { params = {} } }) => {
     const { tasks } = useWorkspace();
     const found = useTask(params.id);
-    const idempotencyKey = useFormKey();
+    const sendOnce = useSendOnce();
 
     async function create(values) {
-        const { id } = await tasks.create({ ...values, idempotencyKey });
+        const { id } = await sendOnce(values, tasks.create);
         navigation.replace('Task', { id });
     }
 

@@ -1,3 +1,4 @@
+import { ALREADY_SAVED } from '../../../../domain/errors.js';
 import { withChanges } from '../../../../domain/tasks.js';
 import { createRecordStore } from '../records.js';
 
@@ -32,9 +33,14 @@ export function createTasks(workspace) {
     outbox.define(TASK_EDIT, {
         describe: ({ title }) => `Change to the task "${title}"`,
         async send({ id, baseVersion, changes }, stamp, item) {
-            const reply = await http.patch(`/tasks/${id}`, { ...changes, baseVersion, ...stamp });
+            const reply = await http
+                .patch(`/tasks/${id}`, { ...changes, baseVersion, ...stamp })
+                .catch((error) => {
+                    // The first reply was lost, and the task has since left this person's sight.
+                    if (error.code !== ALREADY_SAVED) throw error;
+                });
             await sync.pull();
-            if (changes.status === 'done') await baseLaterEditsOn(reply, item);
+            if (reply && changes.status === 'done') await baseLaterEditsOn(reply, item);
         },
     });
 

@@ -4,6 +4,7 @@ import { eventually } from '../../../../server/test/support/eventually.js';
 import { startTestServer } from '../../../../server/test/support/server.js';
 import { AT_THE_DOOR, hireChain, plainPhoto } from '../../../../server/test/support/work.js';
 import { withQueuedEdits } from '../../../src/stores/work/tasks.js';
+import { createSendOnce } from '../../../src/utils/sendOnce.js';
 import { startPhone } from '../../support/phone.js';
 
 process.env.TZ = 'America/Los_Angeles';
@@ -129,4 +130,52 @@ test('a comment and a like wait offline, while a request is refused at once', as
     assert.deepEqual([likeUserIds, commentCount], [[ana.id], 1]);
     assert.equal(comments.getState().threads[post.id].items[0].body, 'See you there');
     assert.deepEqual(await ana.list('/requests'), []);
+});
+
+function loseNextReply(phone, lostMethod, lostPath) {
+    phone.proxy.fault = ({ method, url }) => {
+        if (method !== lostMethod || !url.startsWith(lostPath)) return undefined;
+        phone.proxy.fault = () => undefined;
+        return { dropReply: true };
+    };
+}
+
+test('a task handed to another team is not "Not sent" for a lost reply, but a later edit is', async (t) => {
+    const task = await assign(admin);
+    const phone = await startPhone(t, server, manager);
+    loseNextReply(phone, 'PATCH', '/tasks');
+    await phone.workspace.tasks.edit(task, { assigneeId: rival.id });
+    await reconnect(phone);
+    assert.deepEqual(queueOf(phone), []);
+    assert.equal((await admin.get(`/tasks/${task.id}`)).assigneeId, rival.id);
+
+    await phone.workspace.tasks.edit(task, { assigneeId: ben.id });
+    await reconnect(phone);
+    assert.equal(queueOf(phone)[0].failure.code, 'NOT_FOUND');
+});
+
+test('a form corrected after a lost reply is told that the earlier version was saved', async (t) => {
+    const company = await server.company();
+    const person = await company.hire({ role: 'admin' });
+    const phone = await startPhone(t, server, person);
+    const { requests, tasks, news, sites } = phone.workspace;
+
+    for (const [path, send, values, field] of [
+        ['/requests', requests.create, { type: 'expense', reason: 'Taxi' }, 'amount'],
+        ['/tasks', tasks.create, { assigneeId: person.id }, 'title'],
+        ['/posts', news.publish, { body: 'Prices' }, 'title'],
+        ['/sites', sites.add, AT_THE_DOOR, 'name'],
+    ]) {
+        const sendOnce = createSendOnce();
+        const submit = (typed) => sendOnce({ ...values, [field]: typed }, send);
+        const saved = async () => (await person.list(path)).map((record) => record[field]).sort();
+
+        loseNextReply(phone, 'POST', path);
+        await assert.rejects(submit('12.50'), { code: 'OFFLINE' });
+        assert.equal((await submit('12.50'))[field], '12.50');
+        await assert.rejects(submit('125.00'), { message: /earlier version was already saved/ });
+        assert.deepEqual(await saved(), ['12.50']);
+        await submit('125.00');
+        assert.deepEqual(await saved(), ['12.50', '125.00']);
+    }
 });

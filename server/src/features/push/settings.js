@@ -18,7 +18,7 @@ export async function readNotificationSettings(db, actor) {
 }
 
 export async function changeNotificationSettings(context, actor, body) {
-    const { idempotencyKey, deviceTime, deviceNow, ...change } = body;
+    const { idempotencyKey, isCorrection, deviceTime, deviceNow, ...change } = body;
     if (change.timezone && !isValid(TZDate.tz(change.timezone))) {
         throw invalid('This time zone is not known', 'timezone');
     }

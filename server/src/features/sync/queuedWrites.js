@@ -1,8 +1,11 @@
+import { ALREADY_SAVED, conflict } from '../../../../domain/errors.js';
 import { madeAtOf } from '../../../../domain/queuedTime.js';
 import { inTransaction } from '../../infra/database/transaction.js';
 import { now } from '../../infra/ids.js';
 
 const KEEP_KEYS_MS = 180 * 24 * 3_600_000;
+const EARLIER_SAVED =
+    'An earlier version was already saved, and may lack your changes. Check it before you send this one too.';
 
 /**
  * Performs a queued write once, however often it is sent. `write(tx, madeAt)` returns the id of its
@@ -18,10 +21,11 @@ export function writeOnce(db, actor, body, write) {
         const isFirst = await tx
             .insertInto('queuedWrites')
             .values({ ...identity, createdAt: now() })
-            .onConflict((conflict) => conflict.doNothing())
+            .onConflict((clash) => clash.doNothing())
             .returning('key')
             .executeTakeFirst();
         if (!isFirst) {
+            if (body.isCorrection) throw conflict(EARLIER_SAVED, ALREADY_SAVED);
             const earlier = tx.selectFrom('queuedWrites').select('recordId').where(isThisWrite);
             return (await earlier.executeTakeFirstOrThrow()).recordId;
         }

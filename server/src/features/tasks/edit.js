@@ -1,4 +1,4 @@
-import { conflict, forbidden, invalid } from '../../../../domain/errors.js';
+import { ALREADY_SAVED, conflict, forbidden, invalid, Refusal } from '../../../../domain/errors.js';
 import {
     CHECKLIST_FULL,
     MAX_CHECKLIST_ITEMS,
@@ -44,7 +44,7 @@ function requireValidResult(before, after) {
 }
 
 export async function editTask(context, actor, id, input) {
-    const { baseVersion, idempotencyKey, deviceTime, deviceNow, ...wanted } = input;
+    const { baseVersion, idempotencyKey, isCorrection, deviceTime, deviceNow, ...wanted } = input;
     let edited;
 
     await writeOnce(context.db, actor, input, async (tx, madeAt) => {
@@ -77,5 +77,9 @@ export async function editTask(context, actor, id, input) {
         return id;
     });
     // A manager who hands a task to another team no longer sees it, but the edit did succeed.
-    return edited ? toTask(edited) : getTask(context.db, actor, id);
+    if (edited) return toTask(edited);
+    return getTask(context.db, actor, id).catch((error) => {
+        if (error.status !== 404) throw error;
+        throw new Refusal(404, ALREADY_SAVED, 'This was saved, but you no longer see the task');
+    });
 }
