@@ -28,6 +28,7 @@ body {
 }
 
 .marker {
+    text-align: center;
     position: absolute;
     z-index: 5;
     display: grid;
