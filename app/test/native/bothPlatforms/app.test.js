@@ -11,6 +11,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../../src/App.js';
 import { stackScreens, tabs } from '../../../src/navigation/routes/index.js';
+import { PdfFrame } from '../../../src/platform/files/PdfFrame.js';
 import { leaveInCache } from '../support/fileModules.js';
 
 const sample = withSampleServer();
@@ -24,7 +25,7 @@ beforeEach(() => {
     render(<App />);
 });
 afterEach(async () => {
-    await native.RNAsyncStorage.removeValues('device', ['account']);
+    await native.RNAsyncStorage.removeValues('device', ['accounts']);
     expect(faults.splice(0)).toEqual([]);
 });
 
@@ -60,7 +61,10 @@ test.each(['member', 'admin'])(
         for (const route of [...tabs, ...stackScreens]) {
             await openLink(addressOf(route));
             await waitFor(() => screen.UNSAFE_getByType(route.component));
-            await loaded();
+            // A PDF's pages are drawn inside a WebView, which does not run here.
+            const showsPdf = route.name === 'Sign' && role === 'member';
+            if (showsPdf) await waitFor(() => screen.UNSAFE_getByType(PdfFrame));
+            else await loaded();
             expect([route.name, faults, screen.queryByText('This screen stopped working')]).toEqual(
                 [route.name, [], null],
             );
