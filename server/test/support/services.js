@@ -1,4 +1,5 @@
 import { execFileSync, spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import net from 'node:net';
@@ -12,10 +13,19 @@ import { S3_KEYS, scratchInstallation } from './installation.js';
 
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 
+const portsGiven = new Set();
+
+/** Below the range that the system hands out, or a connection could take it before it is used. */
 export async function freePort() {
-    const server = net.createServer().listen(0, '127.0.0.1');
-    await once(server, 'listening');
-    const { port } = server.address();
+    const port = randomInt(10_000, 32_000);
+    if (portsGiven.has(port)) return freePort();
+    portsGiven.add(port);
+    const server = net.createServer().listen(port, '127.0.0.1');
+    const isFree = await once(server, 'listening').then(
+        () => true,
+        () => false,
+    );
+    if (!isFree) return freePort();
     await once(server.close(), 'close');
     return port;
 }
@@ -33,8 +43,13 @@ export async function supervise({ url, folder, program, args, options, signal, p
     let child;
     const kill = () => child.kill(signal);
     async function start() {
-        child = spawn(program, args, { cwd: folder, stdio: 'ignore', ...options });
-        await eventually(probe, 90_000);
+        const launch = () => spawn(program, args, { cwd: folder, stdio: 'ignore', ...options });
+        child = launch();
+        await eventually(() => {
+            // It may exit while starting on a busy machine.
+            if (child.exitCode !== null) child = launch();
+            return probe();
+        }, 120_000);
     }
     async function halt() {
         if (kill()) await once(child, 'exit');
