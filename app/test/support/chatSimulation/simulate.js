@@ -89,6 +89,11 @@ export async function simulate(server, { seed, actionCount, problems }) {
         const user = random.pick(users);
         const { phone } = user;
         const { list, conversations } = stateOf(phone);
+        if (!list.length) {
+            // Killed before its first list reached the cache, so there is nothing to act on yet.
+            phone.setOnline(true);
+            return sleep(25, false);
+        }
         if (!conversations[user.shownId]) user.show(random.pick(list).id);
         const conversation = conversations[user.shownId];
         const { messages } = stateOf(phone).timelines[user.shownId];
