@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { datesOfMonth, wallClock } from '../../../domain/companyTime.js';
 import { queued } from '../support/person.js';
+import { WITHOUT_S3 } from '../support/installation.js';
 import { startTestServer } from '../support/server.js';
 import {
     addPhoto,
@@ -20,7 +21,8 @@ const HOUR = 3_600_000;
 let server;
 
 before(async () => {
-    server = await startTestServer();
+    // S3 refuses requests from a clock that these tests have moved.
+    server = await startTestServer(WITHOUT_S3);
     // With the clock set months ahead, the sweep would take uploads that are only just arriving.
     await server.context.jobs.stop();
 });

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { runCommand } from '../support/command.js';
 import { eventually } from '../support/eventually.js';
-import { scratchInstallation } from '../support/installation.js';
+import { scratchInstallation, WITHOUT_S3 } from '../support/installation.js';
 import { startTestServer } from '../support/server.js';
 import { assertKept, sha256, startWorkload } from '../support/workload.js';
 
@@ -56,12 +56,7 @@ test('a backup taken under load restores whole, is searchable, and restarts devi
 });
 
 test('verify names missing, changed and orphaned files, and half a backup is refused', async (t) => {
-    const server = await startTestServer({
-        S3_ENDPOINT: '',
-        S3_BUCKET: '',
-        S3_ACCESS_KEY: '',
-        S3_SECRET_KEY: '',
-    });
+    const server = await startTestServer(WITHOUT_S3);
     t.after(server.stop);
     const { admin } = await server.company();
     const { blobs } = server.context;

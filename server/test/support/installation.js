@@ -6,6 +6,9 @@ import pg from 'pg';
 
 export const S3_KEYS = { S3_ACCESS_KEY: 'test-key', S3_SECRET_KEY: 'test-secret' };
 
+/** Settings that keep bytes in the data folder even when an S3 store is at hand. */
+export const WITHOUT_S3 = { S3_ENDPOINT: '', S3_BUCKET: '', S3_ACCESS_KEY: '', S3_SECRET_KEY: '' };
+
 async function onPostgres(url, statement) {
     const client = new pg.Client(url);
     await client.connect();
