@@ -19,6 +19,9 @@ export const localFiles = {
         await writeFile(place, base64, 'base64');
         return describe(place);
     },
+    /** Adds one copy's bytes to the end of another, which is made if it is missing. */
+    append: async (path, fromPath) =>
+        void (await BlobUtil.fs.appendFile(await newPlaceOf(path), placeOf(fromPath), 'uri')),
     exists: (path) => exists(placeOf(path)),
     sizeOf: async (path) => (await describe(placeOf(path))).sizeBytes,
     sha256: (path) => BlobUtil.fs.hash(placeOf(path), 'sha256'),

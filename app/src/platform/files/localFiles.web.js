@@ -19,6 +19,8 @@ export const localFiles = {
         const { uri, blob, sizeBytes } = asPicked(new Blob([bytes]));
         return { uri, blob, sizeBytes };
     },
+    append: async (path, fromPath) =>
+        blobs.put(path, new Blob([(await blobs.find(path)) ?? '', await blobs.at(fromPath)])),
     exists: async (path) => Boolean(await blobs.find(path)),
     sizeOf: async (path) => (await blobs.at(path)).size,
     // The browser's own digest wants the whole file in memory, and a page served by HTTPS.

@@ -26,7 +26,7 @@ async function send({ method, url, headers, onProgress, signal }, { from, to }) 
     const { status, headers: replyHeaders } = reply.info();
     let text = '';
     if (!to) text = await reply.text();
-    else if (status !== 200) text = await readFile(to, 'utf8').catch(() => '');
+    else if (status >= 300) text = await readFile(to, 'utf8').catch(() => '');
     return { status, headers: inLowerCase(replyHeaders), text };
 }
 

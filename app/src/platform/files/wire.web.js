@@ -28,7 +28,7 @@ export const wire = {
     async request({ slice, into, ...request }) {
         const body = slice && (await blobs.at(slice.path)).slice(slice.start, slice.end);
         const xhr = await send(request, body);
-        const isStored = into && xhr.status === 200;
+        const isStored = into && xhr.status < 300;
         if (isStored) await blobs.put(into, xhr.response);
         const text = isStored ? '' : await xhr.response.text();
         return { status: xhr.status, headers: headersOf(xhr), text };

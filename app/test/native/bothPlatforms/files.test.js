@@ -35,6 +35,13 @@ describe('local files', () => {
         );
     });
 
+    test('are joined from pieces', async () => {
+        await store('me/piece.bin', 'abc');
+        await localFiles.append('me/whole.bin', 'me/piece.bin');
+        await localFiles.append('me/whole.bin', 'me/piece.bin');
+        expect(await localFiles.readText('me/whole.bin')).toBe('abcabc');
+    });
+
     test('hold text in any script, and a drawing made in the app', async () => {
         const text = 'Báo cáo 报告 🙂';
         await localFiles.copyIn(

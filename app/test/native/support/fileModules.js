@@ -88,6 +88,15 @@ const ReactNativeBlobUtil = {
     cancelRequest: (taskId) => requests.get(taskId).destroy(),
     stat: (file, done) => done(null, { size: String(fs.statSync(file).size) }),
     slice: async (file, to, start, end) => fs.writeFileSync(to, part(file, start, end)),
+    // With the encoding 'uri', the data is the path of another file.
+    writeFile: async (file, encoding, data, _transform, append) =>
+        fs.writeFileSync(
+            file,
+            encoding === 'uri' ? fs.readFileSync(data) : Buffer.from(data, encoding),
+            {
+                flag: append ? 'a' : 'w',
+            },
+        ),
     hash: async (file, algorithm) =>
         createHash(algorithm).update(fs.readFileSync(file)).digest('hex'),
 };

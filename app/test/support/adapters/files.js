@@ -12,6 +12,11 @@ function memoryFiles(stored) {
     return {
         copyIn: async ({ bytes }, path) => void stored.set(path, bytes),
         fromBase64: async (base64) => describe(Buffer.from(base64, 'base64')),
+        append: async (path, fromPath) =>
+            void stored.set(
+                path,
+                Buffer.concat([stored.get(path) ?? Buffer.alloc(0), bytesAt(fromPath)]),
+            ),
         exists: async (path) => stored.has(path),
         sizeOf: async (path) => bytesAt(path).length,
         sha256: async (path) => createHash('sha256').update(bytesAt(path)).digest('hex'),
@@ -43,7 +48,7 @@ function nodeWire(stored) {
                 else sending.end(body, () => body && onProgress(body.length));
             });
             const bytes = Buffer.concat(await reply.toArray());
-            const isStored = into && reply.statusCode === 200;
+            const isStored = into && reply.statusCode < 300;
             if (isStored) stored.set(into, bytes);
             const text = isStored ? '' : bytes.toString();
             return { status: reply.statusCode, headers: reply.headers, text };
