@@ -105,9 +105,21 @@ describe('iOS', () => {
         ).toEqual([scheme, 'audio', 'Light']);
         const fonts = '../node_modules/@react-native-vector-icons/material-design-icons/fonts';
         expect(readdirSync(inApp(fonts))).toEqual([valueOf('UIAppFonts')]);
-        const delegate = read('ios/EmployeeWorkflow/AppDelegate.swift');
+        const delegate = read('ios/EmployeeWorkflow/SceneDelegate.swift');
         expect(delegate).toContain('RCTLinkingManager');
         expect(delegate).toContain(`"${component}"`);
+    });
+
+    test('the app has the scene, and the pods the deployment target, that Xcode 27 demands', () => {
+        expect(valueOf('UISceneDelegateClassName')).toBe('$(PRODUCT_MODULE_NAME).SceneDelegate');
+        expect(read('ios/Podfile')).toContain('installer.pods_project.targets');
+    });
+
+    test('every Swift file is compiled', () => {
+        const project = read('ios/EmployeeWorkflow.xcodeproj/project.pbxproj');
+        expect(matches(project, /(\w+\.swift) in Sources \*\/,/g).sort()).toEqual(
+            readdirSync(inApp('ios/EmployeeWorkflow')).filter((name) => name.endsWith('.swift')),
+        );
     });
 
     test("Xcode's build phase puts the PDF viewer into the app", () => {

@@ -24,12 +24,17 @@ const NEEDED = {
     },
 };
 
+// A call works without this, but from Android 12 not through a Bluetooth headset.
+const ALSO_WANTED = { android: { microphone: [ANDROID.BLUETOOTH_CONNECT] }, ios: {} };
+
 const allows = (status) => status === RESULTS.GRANTED || status === RESULTS.LIMITED;
 
-const askBy = (askFor, askForNotifications) => async (name) =>
-    name === 'notifications'
-        ? allows((await askForNotifications()).status)
-        : Object.values(await askFor(NEEDED[Platform.OS][name])).some(allows);
+const askBy = (askFor, askForNotifications) => async (name) => {
+    if (name === 'notifications') return allows((await askForNotifications()).status);
+    const needed = NEEDED[Platform.OS][name];
+    const statuses = await askFor([...needed, ...(ALSO_WANTED[Platform.OS][name] ?? [])]);
+    return needed.some((permission) => allows(statuses[permission]));
+};
 
 /** Each takes 'camera', 'location', 'microphone' or 'notifications', and says if it is granted. */
 export const permissions = {

@@ -1,9 +1,10 @@
+import { read } from '@dr.pogodin/react-native-fs';
 import { errorCodes, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { MAX_UPLOAD_BYTES } from '../../../../domain/limits.js';
 import { photoName } from '../../utils/photoName.js';
 import { PHOTO_QUALITY, SCALED_SIDE } from './photoSize.js';
-import { asPicked } from './places.js';
+import { asPicked, placeAt } from './places.js';
 
 const MAX_PHOTOS_AT_ONCE = 30;
 const SCALED = {
@@ -15,6 +16,11 @@ const SCALED = {
 const ORIGINAL = { assetRepresentationMode: 'current' };
 // iOS keeps a photo's real name to itself.
 const MADE_UP_NAME = /^[\dA-F-]{36}\.(\w+)$/;
+// The library calls a HEIC photo a JPEG on iOS, and on Android keeps its name after converting it.
+const MISNAMED = [
+    { start: /^\xff\xd8/, mime: 'image/jpeg', extension: 'jpg', ending: /\.jpe?g$/i },
+    { start: /^[^]{4}ftyphei/, mime: 'image/heic', extension: 'heic', ending: /\.hei[cf]$/i },
+];
 
 async function fetchChosen({ uri, name, type, size }) {
     const shownName = name ?? 'Unnamed file';
@@ -25,6 +31,18 @@ async function fetchChosen({ uri, name, type, size }) {
     const [copy] = await keepLocalCopy({ files, destination: 'cachesDirectory' });
     if (copy.status !== 'success') throw new Error(`"${shownName}" could not be read`);
     return asPicked(copy.localUri, shownName, type);
+}
+
+async function fetchPhoto({ uri, fileName, type }, at) {
+    const extension = fileName.match(MADE_UP_NAME)?.[1];
+    const name = extension ? photoName({ extension, at }) : fileName;
+    const firstBytes = await read(placeAt(uri), 12, 0, 'ascii');
+    const kind = MISNAMED.find(({ start }) => start.test(firstBytes));
+    if (!kind) return asPicked(uri, name, type);
+    const trueName = kind.ending.test(name)
+        ? name
+        : name.replace(/(\.\w+)?$/, `.${kind.extension}`);
+    return asPicked(uri, trueName, kind.mime);
 }
 
 /** Each gives `{uri, name, mime, sizeBytes}` for what was chosen, or nothing if cancelled. */
@@ -43,11 +61,6 @@ export const pickers = {
             ...(scaleDown ? SCALED : ORIGINAL),
         });
         if (errorCode) throw new Error('The photos could not be opened');
-        return Promise.all(
-            assets.map(({ uri, fileName, type }, at) => {
-                const extension = fileName.match(MADE_UP_NAME)?.[1];
-                return asPicked(uri, extension ? photoName({ extension, at }) : fileName, type);
-            }),
-        );
+        return Promise.all(assets.map(fetchPhoto));
     },
 };

@@ -1,4 +1,5 @@
 import { readFile } from '@dr.pogodin/react-native-fs';
+import { DeviceEventEmitter } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { newPassingPlace, newPlaceOf, placeOf, removeIfPresent } from './places.js';
 
@@ -10,6 +11,18 @@ const broken = (cause) =>
 const inLowerCase = (headers) =>
     Object.fromEntries(Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]));
 
+// The library leaves each request's progress listener behind, and they all parse every later event.
+let running = 0;
+async function sweepingUp(task) {
+    running += 1;
+    try {
+        return await task;
+    } finally {
+        running -= 1;
+        if (!running) DeviceEventEmitter.removeAllListeners('ReactNativeBlobUtilProgress');
+    }
+}
+
 async function send({ method, url, headers, onProgress, signal }, { from, to }) {
     if (signal.aborted) throw broken();
     // A redirect could take the token to another host, and the system's cache outlives a sign-out.
@@ -19,9 +32,9 @@ async function send({ method, url, headers, onProgress, signal }, { from, to }) 
         { ...headers, 'cache-control': 'no-store' },
         from && BlobUtil.wrap(from),
     );
-    task[from ? 'uploadProgress' : 'progress'](PROGRESS, (bytes) => onProgress(Number(bytes)));
+    task[from ? 'uploadProgress' : 'progress'](PROGRESS, (bytes) => onProgress(bytes));
     signal.addEventListener('abort', () => task.cancel());
-    const reply = await task.catch((cause) => Promise.reject(broken(cause)));
+    const reply = await sweepingUp(task).catch((cause) => Promise.reject(broken(cause)));
 
     const { status, headers: replyHeaders } = reply.info();
     let text = '';

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import http from 'node:http';
 import { fileURLToPath } from 'node:url';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { fileAdapters } from '../../../src/platform/files/index.js';
 import { filesOnPhone, folders, leaveInCache } from '../support/fileModules.js';
 
@@ -102,10 +102,11 @@ describe('the file picker', () => {
 describe('the gallery', () => {
     const answer = (response) =>
         ImagePicker.launchImageLibrary.mockImplementationOnce((_options, done) => done(response));
-    const asset = (fileName) => ({
-        uri: leaveInCache(fileName, 'jpeg'),
+    const JPEG = '\xff\xd8\xff';
+    const asset = (fileName, bytes = JPEG, type = 'image/jpg') => ({
+        uri: leaveInCache(fileName, Buffer.from(bytes, 'latin1')),
         fileName,
-        type: 'image/jpeg',
+        type,
     });
 
     test('scales on request, and names what iOS leaves nameless', async () => {
@@ -119,6 +120,23 @@ describe('the gallery', () => {
         expect(picked.map(({ name }) => name)).toEqual([
             'IMG_1.jpg',
             expect.stringMatching(/^Photo .* \(2\)\.jpg$/),
+        ]);
+    });
+
+    test('names a photo for what it holds', async () => {
+        answer({
+            assets: [
+                asset('Converted.HEIC', JPEG, 'image/heic'),
+                asset('Original.jpg', '\0\0\0\x18ftypheic'),
+                asset('Kept.JPEG'),
+                asset('Kept.png', '\x89PNG', 'image/png'),
+            ],
+        });
+        expect(await pickers.photos({ multiple: true })).toMatchObject([
+            { name: 'Converted.jpg', mime: 'image/jpeg' },
+            { name: 'Original.heic', mime: 'image/heic' },
+            { name: 'Kept.JPEG', mime: 'image/jpeg' },
+            { name: 'Kept.png', mime: 'image/png' },
         ]);
     });
 
@@ -219,6 +237,7 @@ describe('the wire', () => {
         answer = (_incoming, response) => response.end('content');
         await request({ into: 'me/a.bin' });
         expect(await localFiles.readText('me/a.bin')).toBe('content');
+        expect(DeviceEventEmitter.listenerCount('ReactNativeBlobUtilProgress')).toBe(0);
         answer = (_incoming, response) => response.writeHead(404).end('{"error":"Không có"}');
         expect(await request({ into: 'me/b.bin' })).toMatchObject({
             status: 404,
@@ -247,6 +266,19 @@ describe('permissions', () => {
                 ios: ['LOCATION_WHEN_IN_USE'],
             }),
         );
+    });
+
+    test('a call asks for Bluetooth headsets on Android, but needs only the microphone', async () => {
+        answerPermission.mockImplementation((name) => (/BLUE/.test(name) ? 'denied' : 'granted'));
+        expect(await permissions.request('microphone')).toBe(true);
+        expect(answerPermission.mock.calls.map(([name]) => name.split('.').pop())).toEqual(
+            Platform.select({
+                android: ['RECORD_AUDIO', 'BLUETOOTH_CONNECT'],
+                ios: ['MICROPHONE'],
+            }),
+        );
+        answerPermission.mockReturnValueOnce('denied').mockImplementation(() => 'granted');
+        expect(await permissions.request('microphone')).toBe(false);
     });
 
     test.each(['denied', 'blocked', 'unavailable'])(

@@ -6,7 +6,7 @@ import http from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 const home = fs.mkdtempSync(path.join(tmpdir(), 'phone-'));
 afterAll(() => fs.rmSync(home, { recursive: true, force: true }));
@@ -52,8 +52,9 @@ const requests = new Map();
 const capitalized = (name) => name.replace(/\b\w/g, (letter) => letter.toUpperCase());
 
 function fetchBlob(options, taskId, method, url, headers, body, done) {
+    const asSent = Platform.OS === 'ios' ? JSON.stringify : (details) => details;
     const emit = (event, details) =>
-        DeviceEventEmitter.emit(`ReactNativeBlobUtil${event}`, { taskId, ...details });
+        DeviceEventEmitter.emit(`ReactNativeBlobUtil${event}`, asSent({ taskId, ...details }));
     const sent = body ? fs.readFileSync(body.replace(FILE_BODY, '')) : undefined;
 
     async function receive(reply) {
@@ -63,7 +64,7 @@ function fetchBlob(options, taskId, method, url, headers, body, done) {
             value,
         ]);
         emit('State', { status: reply.statusCode, headers: Object.fromEntries(named) });
-        emit('Progress', { written: String(bytes.length) });
+        emit('Progress', { written: bytes.length });
         if (!options.path) return done(null, 'utf8', bytes.toString());
         // Whatever the status, the body goes to the file.
         fs.writeFileSync(options.path, bytes);
@@ -73,7 +74,7 @@ function fetchBlob(options, taskId, method, url, headers, body, done) {
     const request = http
         .request(url, { method, headers, agent: false }, (reply) => receive(reply).catch(fail))
         .on('error', fail)
-        .end(sent, () => sent && emit('Progress-upload', { written: String(sent.length) }));
+        .end(sent, () => sent && emit('Progress-upload', { written: sent.length }));
     requests.set(taskId, request);
 }
 
