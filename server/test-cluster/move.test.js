@@ -20,7 +20,8 @@ test('an installation moves from SQLite and a folder to PostgreSQL and S3', asyn
 
     const move = () =>
         runCommand({ ...large.settings, DATA_DIR: small.settings.DATA_DIR }, ['move']);
-    assert.match((await move()).out, /^Moved: \d+ files, 0 missing, 0 changed/);
+    const { out, err } = await move();
+    assert.match(out, /^Moved: \d+ files, 0 missing, 0 changed/, err);
     assert.match((await move()).err, /already holds a company/);
     await small.remove();
 

@@ -159,6 +159,18 @@ test('the sweep takes what is abandoned, and nothing in use', async () => {
     );
 });
 
+test('a file can be deleted for good while it is being read', async () => {
+    const { admin } = await server.company();
+    await Promise.all(
+        [0, 1, 2, 3].map(async (lane) => {
+            for (let turn = 0; turn < 8; turn += 1) {
+                await deleteForGood(admin, await admin.addFile(`${lane}-${turn}.txt`, 'brief'));
+            }
+        }),
+    );
+    assert.deepEqual(await admin.list('/files'), []);
+});
+
 test('bytes that are stored again just before their sweep survive it', async () => {
     const { blobs, db } = server.context;
     const blob = await blobs.put(Buffer.from('loose'));

@@ -15,21 +15,6 @@ async function onPostgres(url, statement) {
     await client.query(statement).finally(() => client.end());
 }
 
-async function createBucket(endpoint, Bucket) {
-    const { CreateBucketCommand, S3Client } = await import('@aws-sdk/client-s3');
-    const credentials = {
-        accessKeyId: S3_KEYS.S3_ACCESS_KEY,
-        secretAccessKey: S3_KEYS.S3_SECRET_KEY,
-    };
-    const client = new S3Client({
-        endpoint,
-        credentials,
-        region: 'us-east-1',
-        forcePathStyle: true,
-    });
-    await client.send(new CreateBucketCommand({ Bucket })).finally(() => client.destroy());
-}
-
 /**
  * Settings for an empty installation. It is on one machine, except for the services that are named:
  * TEST_DATABASE_URL, TEST_REDIS_URL and TEST_S3_ENDPOINT.
@@ -51,7 +36,6 @@ export async function scratchInstallation(services = process.env) {
     }
     if (TEST_REDIS_URL) settings.REDIS_URL = `${TEST_REDIS_URL}/${randomInt(10_000)}`;
     if (TEST_S3_ENDPOINT) {
-        await createBucket(TEST_S3_ENDPOINT, name);
         Object.assign(settings, { S3_ENDPOINT: TEST_S3_ENDPOINT, S3_BUCKET: name, ...S3_KEYS });
     }
 

@@ -8,6 +8,7 @@ import path from 'node:path';
 import Redis from 'ioredis';
 import pg from 'pg';
 import { findProgram } from '../../../scripts/support/programs.js';
+import { openBlobStore } from '../../src/infra/blobs/open.js';
 import { eventually } from './eventually.js';
 import { S3_KEYS, scratchInstallation } from './installation.js';
 
@@ -147,7 +148,12 @@ export async function startS3() {
         args.push(`-${part}.port=${ports[part]}`, `-${part}.port.grpc=${await freePort()}`);
     }
     const url = `http://127.0.0.1:${ports.s3}`;
-    const probe = async () => (await scratchInstallation({ TEST_S3_ENDPOINT: url })).remove();
+    // It makes buckets some seconds before it can store bytes in them.
+    async function probe() {
+        const { settings, remove } = await scratchInstallation({ TEST_S3_ENDPOINT: url });
+        const blobs = await openBlobStore(settings);
+        await blobs.put(Buffer.from('ready')).finally(() => Promise.all([blobs.close(), remove()]));
+    }
     return supervise({ url, folder, program: need('weed'), args, signal: 'SIGKILL', probe });
 }
 

@@ -1,4 +1,4 @@
-import { inChunks, isAmong } from '../../infra/database/dialect.js';
+import { inChunks, isAmong, locked } from '../../infra/database/dialect.js';
 import { inTransaction } from '../../infra/database/transaction.js';
 import { newId, now } from '../../infra/ids.js';
 import { addUsage, requireWithinQuota } from './quota.js';
@@ -83,9 +83,21 @@ export const setProcessing = ({ hooks }, db, fileId, version, processing) =>
         if (row) await hooks.run('file:processed', tx, row);
     });
 
+/** Whatever adds rows that name a file holds this lock. Gives those of the files that still exist. */
+export const lockFiles = (tx, ids) =>
+    locked(
+        tx,
+        tx
+            .selectFrom('files')
+            .select('id')
+            .where(isAmong(tx, 'id', ids))
+            .orderBy('id'),
+    ).execute();
+
 /** Deletes one company's files for good. The sweep takes their bytes if nothing else has them. */
 export async function removeFiles({ hooks }, tx, companyId, ids) {
     if (!ids.length) return;
+    await lockFiles(tx, ids);
     await hooks.run('files:removing', tx, ids);
     const versions = await tx
         .deleteFrom('fileVersions')

@@ -1,8 +1,13 @@
 import { open } from 'node:fs/promises';
 import { paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
+import retry from 'p-retry';
 import { BUFFER_BYTES } from './spool.js';
 
+// The SDK is pinned to a release that runs on Node 20, so its notice of later ones does not apply.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 const isMissing = ({ name }) => name === 'NotFound' || name === 'NoSuchKey';
+const isPassing = ({ error }) => !(error.$metadata?.httpStatusCode < 500);
 
 async function ensureBucket(client, Bucket) {
     try {
@@ -25,6 +30,8 @@ export async function openS3Objects(settings) {
             secretAccessKey: settings.S3_SECRET_KEY,
         },
         forcePathStyle: true,
+        // Left unset, it prints to the console.
+        logger: { debug() {}, info() {}, warn() {}, error() {} },
         // Stores other than Amazon's often reject the trailing checksums that are the default.
         requestChecksumCalculation: 'WHEN_REQUIRED',
         responseChecksumValidation: 'WHEN_REQUIRED',
@@ -42,17 +49,21 @@ export async function openS3Objects(settings) {
         throw new Error(`cannot use S3_BUCKET ${Bucket} at S3_ENDPOINT (${reason})`, { cause });
     });
 
+    async function put(Key, file) {
+        const handle = await open(file);
+        try {
+            const { size } = await handle.stat();
+            const Body = handle.createReadStream({ highWaterMark: BUFFER_BYTES });
+            await client.putObject({ Bucket, Key, Body, ContentLength: size });
+        } finally {
+            await handle.close();
+        }
+    }
+
     return {
-        async adopt(Key, file) {
-            const handle = await open(file);
-            try {
-                const { size } = await handle.stat();
-                const Body = handle.createReadStream({ highWaterMark: BUFFER_BYTES });
-                await client.putObject({ Bucket, Key, Body, ContentLength: size });
-            } finally {
-                await handle.close();
-            }
-        },
+        // S3 asks for failed requests to be repeated, which the SDK does for all but a stream.
+        adopt: (Key, file) =>
+            retry(() => put(Key, file), { retries: 2, minTimeout: 200, shouldRetry: isPassing }),
         async read(Key, range) {
             const Range = range && `bytes=${range.start}-${range.end}`;
             try {

@@ -1,4 +1,6 @@
-const DEADLOCK = '40P01';
+// PostgreSQL's codes for a deadlock, and for a row deleted while another came to name it. Another
+// attempt sees what the other transaction did.
+const LOST_A_RACE = ['40P01', '23503'];
 const MAX_ATTEMPTS = 4;
 
 const callbacks = new WeakMap();
@@ -20,7 +22,7 @@ export async function inTransaction(db, work, attempt = 1) {
             return value;
         });
     } catch (error) {
-        if (error.code !== DEADLOCK || attempt === MAX_ATTEMPTS) throw error;
+        if (!LOST_A_RACE.includes(error.code) || attempt === MAX_ATTEMPTS) throw error;
         return inTransaction(db, work, attempt + 1);
     }
     for (const callback of pending.after) callback();
