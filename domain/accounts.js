@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, text } from './fields.js';
+import { plainNumber } from './typedNumbers.js';
 
 export const ROLES = ['employee', 'manager', 'admin'];
 export const MIN_PASSWORD_LENGTH = 8;
@@ -15,14 +16,19 @@ export const newPassword = z
     .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
     .max(200, 'Use at most 200 characters');
 
+// It is read out or copied to its owner, who could not know of a space at either end.
+const issuedPassword = newPassword.refine(
+    (typed) => typed === typed.trim(),
+    'Remove the space at the start or end',
+);
+
 const email = text('Email', { max: 254, required: false }).regex(
     /^([^\s@]+@[^\s@]+)?$/,
     'Enter an email address like name@company.com',
 );
-const phone = text('Phone', { max: 40, required: false }).regex(
-    /^([+(]*\d[\d\s()./+x#-]*)?$/,
-    'Enter a phone number like +49 30 1234567',
-);
+const phone = text('Phone', { max: 40, required: false })
+    .overwrite(plainNumber)
+    .regex(/^([+(]*\d[\d\s()./+x#-]*)?$/, 'Enter a phone number like +49 30 1234567');
 
 export const credentials = z.object({
     companyCode: text('Company code', { max: 200 }).toLowerCase(),
@@ -43,13 +49,13 @@ const accountDetails = z.object({
 
 export const newAccount = accountDetails.extend({
     username: handle('Username'),
-    password: newPassword,
+    password: issuedPassword,
     mustChangePassword: z.boolean().default(true),
 });
 
 export const accountChanges = accountDetails.extend({ active: z.boolean() }).partial();
 export const profileChanges = z.object({ phone, avatarId: id.nullable() }).partial();
-export const passwordReset = z.object({ password: newPassword });
+export const passwordReset = z.object({ password: issuedPassword });
 
 function isTimeZone(timeZone) {
     try {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { calendarDate, countDates } from './companyTime.js';
 import { id, queuedWriteFields, text } from './fields.js';
+import { plainNumber, ungrouped } from './typedNumbers.js';
 
 export const REQUEST_TYPES = ['leave', 'expense', 'overtime', 'other'];
 export const REQUEST_STATUSES = ['draft', 'pending', 'approved', 'rejected', 'withdrawn'];
@@ -8,6 +9,8 @@ export const MAX_REQUEST_FILES = 10;
 const MAX_REQUEST_DAYS = 366;
 
 const AMOUNT_RULE = 'Enter an amount greater than 0 with at most 2 decimals, like 12.50';
+
+const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 function withTwoDecimals(typed) {
     const [whole, cents = ''] = typed.split(/[.,]/);
@@ -17,9 +20,15 @@ function withTwoDecimals(typed) {
 // Text from end to end, since a binary fraction cannot hold every amount.
 const amount = z
     .string(AMOUNT_RULE)
-    .trim()
+    .max(40, AMOUNT_RULE)
+    .overwrite(plainNumber)
     .refine(
-        (typed) => !typed || (/^\d{1,12}([.,]\d{1,2})?$/.test(typed) && /[1-9]/.test(typed)),
+        (typed) => !THOUSANDS_OR_DECIMALS.test(typed),
+        'Use at most 2 decimals. Write thousands like 1250 or 1,250.00',
+    )
+    .overwrite(ungrouped)
+    .refine(
+        (typed) => !typed || (/^\d{0,12}([.,]\d{0,2})?$/.test(typed) && /[1-9]/.test(typed)),
         AMOUNT_RULE,
     )
     .transform((typed) => (typed ? withTwoDecimals(typed) : null));

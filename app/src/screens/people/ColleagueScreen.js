@@ -9,6 +9,7 @@ import { Row } from '../../components/ui/Row.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useOpenDirectChat } from '../../hooks/useOpenDirectChat.js';
 import { useMe, usePerson } from '../../hooks/usePeople.js';
+import { dialLink } from '../../utils/dialling.js';
 import { nameOf } from '../../utils/wording.js';
 
 export const ColleagueScreen = ({ navigation, route }) => {
@@ -20,7 +21,7 @@ export const ColleagueScreen = ({ navigation, route }) => {
     if (!person) return <MissingPerson />;
 
     const { phone, email } = person;
-    const dial = () => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`);
+    const dial = () => openLink(dialLink(phone));
     const write = () => openLink(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`);
     return (
         <Page scroll title="Colleague">
