@@ -51,7 +51,7 @@ test('an admin issues, resets and disables an account', async ({ company, openAp
     await expect(text(lan, 'account disabled')).toBeVisible();
 
     await admin.goto('/app/audit');
-    await expect(text(admin, 'Lan Trần · active: no')).toBeVisible();
+    await expect(text(admin, 'Account disabled')).toBeVisible();
     await expect(text(admin, 'Account password reset')).toBeVisible();
 });
 

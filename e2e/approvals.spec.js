@@ -18,7 +18,8 @@ test('check 8: leave that step 1 approves and step 2 rejects is rejected, with a
     await field(page, 'Reason').fill('Family visit');
     await button(page, 'Submit request').click();
     await expect(text(page, 'The last day cannot be before the first')).toBeVisible();
-    await pickDate(page, 'Last day', '2031-03-07');
+    await pickDate(page, 'First day', '2031-03-01');
+    await expect(text(page, 'The last day cannot be before the first')).toBeHidden();
     await button(page, 'Submit request').dblclick();
     await expect(text(page, 'Approval steps')).toBeVisible();
 
@@ -79,4 +80,25 @@ test('check 10: an expense of 0 shows its error and saves nothing; so does being
     expect(await ana.list('/requests')).toMatchObject([
         { status: 'withdrawn', amount: '12.50', attachments: [{ name: 'Receipt.jpg' }] },
     ]);
+});
+
+test('a form whose screen crashes comes back as it was typed', async ({ company, openApp }) => {
+    const page = await openApp(await company.hire(), { path: 'approvals' });
+    await button(page, 'New request').click();
+    await field(page, 'Reason').fill('Family visit');
+    await page.evaluate(() => {
+        // Formatting a date needs this, and React logs the error that it catches.
+        const { padStart } = String.prototype;
+        Object.assign(String.prototype, { padStart: null });
+        console.error = () => Object.assign(String.prototype, { padStart });
+    });
+    await pickDate(page, 'First day', '2031-03-05');
+    await button(page, 'Go back').click();
+
+    await button(page, 'New request').click();
+    await expect(field(page, 'Reason')).toHaveValue('Family visit');
+    await button(page, 'Back').click();
+    await button(page, 'Discard').click();
+    await button(page, 'New request').click();
+    await expect(field(page, 'Reason')).toHaveValue('');
 });

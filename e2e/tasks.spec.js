@@ -33,7 +33,7 @@ test('check 2 and check 3: from the empty state, a manager gives a task for tomo
     await button(boss, 'Assign task').dblclick();
 
     await expect(tab(worker, 'Mine')).toHaveAttribute('aria-selected', 'true');
-    await expect(button(worker, /Count the stock.*From Mai Anh · Due Tomorrow/)).toBeVisible();
+    await expect(button(worker, /Count the stock.*Due tomorrow · From Mai Anh/)).toBeVisible();
     const tasks = await manager.list('/tasks');
     expect(tasks).toHaveLength(1);
     await expectPush({ type: 'task_assigned', itemId: tasks[0].id });

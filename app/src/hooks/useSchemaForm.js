@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
 /**
@@ -20,10 +20,33 @@ export function useSchemaForm({ schema, defaults, onSubmit }) {
         }
     });
 
+    // One field can put another right, as an earlier first day does the last. A refusal by the
+    // server has no `type`, and stays until its own field changes.
+    const { subscribe, trigger } = form;
+    useEffect(
+        () =>
+            subscribe({
+                formState: { values: true },
+                callback({ errors, name }) {
+                    const others = Object.keys(errors).filter(
+                        (other) => other !== name && errors[other].type,
+                    );
+                    if (name && others.length) trigger(others);
+                },
+            }),
+        [subscribe, trigger],
+    );
+
+    /** Those of `values` that were edited, so that a form left open undoes nobody else's change. */
+    const edited = (values) =>
+        Object.fromEntries(
+            Object.entries(values).filter(([name]) => form.getFieldState(name).isDirty),
+        );
+
     async function submit() {
         if (working.current) return;
         working.current = true;
         await send().finally(() => (working.current = false));
     }
-    return { ...form, submit, isSending: () => working.current };
+    return { ...form, submit, edited, isSending: () => working.current };
 }

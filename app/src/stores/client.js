@@ -13,10 +13,12 @@ const NOTICES = {
 // Names this account's storage. A user's id is unique across companies, but not across copies of a server.
 const scopeOf = (serverUrl, user) => `${serverUrl.replace(/\W+/g, '_')}_${user.id}`;
 
+const namesOf = ({ companyCode, user }) => ({ companyCode, username: user.username });
+
 /**
  * A whole client, built from a set of platform adapters. State: `{ready, serverUrl, workspace,
- * issued, notice}`. `workspace` is null while signed out, and `issued` holds a sign-in that waits
- * for its issued password to be replaced.
+ * issued, notice, returning}`. `workspace` is null while signed out, `issued` holds a sign-in that
+ * waits for its issued password to be replaced, and `returning` names one that has expired.
  */
 export function createClient(platform) {
     const { device } = platform;
@@ -27,6 +29,7 @@ export function createClient(platform) {
         workspace: null,
         issued: null,
         notice: null,
+        returning: null,
     }));
     const post = (url, data, headers) =>
         createTransport(store.getState().serverUrl)({ method: 'POST', url, data, headers });
@@ -40,7 +43,7 @@ export function createClient(platform) {
         const onEnded = (reason) => store.getState().workspace === workspace && close(reason);
         const workspace = createWorkspace({ platform, account, signIns, initialTokens, onEnded });
         await workspace.lifecycle.run('load');
-        store.setState({ workspace, issued: null, notice: null });
+        store.setState({ workspace, issued: null, notice: null, returning: null });
         await workspace.lifecycle.run('start');
     }
 
@@ -64,7 +67,8 @@ export function createClient(platform) {
     function close(reason) {
         const { workspace } = store.getState();
         if (!workspace) return closing;
-        store.setState({ workspace: null, notice: NOTICES[reason] ?? null });
+        const returning = reason === 'expired' ? namesOf(workspace.account) : null;
+        store.setState({ workspace: null, notice: NOTICES[reason] ?? null, returning });
         return (closing = windDown(workspace, reason).catch(showStorageFault));
     }
 
@@ -73,6 +77,7 @@ export function createClient(platform) {
         const [account] = await signIns.readAccounts();
         const tokens = account && (await signIns.readTokens(account));
         if (tokens) await open(account, tokens);
+        else if (account) store.setState({ returning: namesOf(account) });
     }
 
     async function enter({ user, companyCode, ...tokens }) {

@@ -1,3 +1,4 @@
+import { WEEKDAYS } from './companyDates.js';
 import { capitalized, dotted } from './wording.js';
 
 const ICONS = {
@@ -6,31 +7,34 @@ const ICONS = {
     site: 'map-marker-radius',
     documents: 'folder-move',
 };
+const LABELS = {
+    allowCheckInWithoutPhoto: 'Check-in without a selfie',
+    managerId: 'Reports to',
+    toUserId: 'To',
+    itemCount: 'Items',
+};
 
-const spaced = (name) =>
-    name
-        .replace(/Id$/, '')
-        .replace(/\.|(?=[A-Z])/g, ' ')
-        .toLowerCase();
+const spaced = (name) => capitalized(name.replace(/\.|(?=[A-Z])/g, ' ').toLowerCase());
 
-function describeValue(value, people) {
+function describeValue(name, value, people) {
     if (value === null || value === '') return 'none';
     if (typeof value === 'boolean') return value ? 'yes' : 'no';
-    if (Array.isArray(value)) return value.join(', ');
-    if (typeof value === 'object') return `(${describeDetails(value, people).join(', ')})`;
-    return people[value]?.fullName ?? value;
+    if (name === 'workingDays') return value.map((day) => WEEKDAYS[day - 1].slice(0, 3)).join(', ');
+    if (typeof value !== 'object') return people[value]?.fullName ?? value;
+    return Object.entries(value)
+        .map((pair) => pair.join(' '))
+        .join(', ');
 }
 
-const describeDetails = (details, people) =>
-    Object.entries(details).map(
-        ([name, value]) => `${spaced(name)}: ${describeValue(value, people)}`,
-    );
-
 /** An audit entry in words. Its action is named like `account.passwordReset`. */
-export function describeAuditEntry({ action, subjectId, details }, people) {
+export function describeAuditEntry({ action, subjectId, details: { active, ...details } }, people) {
+    const switched = active ? 'Account enabled' : 'Account disabled';
+    const facts = Object.entries(details).map(
+        ([name, value]) => `${LABELS[name] ?? spaced(name)}: ${describeValue(name, value, people)}`,
+    );
     return {
-        title: capitalized(spaced(action)),
+        title: active === undefined ? spaced(action) : switched,
         icon: ICONS[action.split('.')[0]] ?? 'history',
-        summary: dotted(people[subjectId]?.fullName, ...describeDetails(details, people)),
+        summary: dotted(people[subjectId]?.fullName, ...facts),
     };
 }

@@ -10,6 +10,8 @@ import { DAY_LOOKS, longDate, OUTSIDE_FLAG } from './looks.js';
 
 const Dot = ({ tone }) => <View style={[styles.dot, { backgroundColor: tones[tone]?.tint }]} />;
 
+const Flag = () => <Icon name="flag" size={11} color={colors.danger} />;
+
 const Day = ({ date, state, flagged, isToday, chosen, onPress }) => {
     const look = DAY_LOOKS[state];
     const tone = tones[look?.tone];
@@ -25,13 +27,7 @@ const Day = ({ date, state, flagged, isToday, chosen, onPress }) => {
                 >
                     {Number(date.slice(8))}
                 </Type>
-                <View style={styles.mark}>
-                    {flagged ? (
-                        <Icon name="flag" size={11} color={colors.danger} />
-                    ) : (
-                        <Dot tone={look?.tone} />
-                    )}
-                </View>
+                <View style={styles.mark}>{flagged ? <Flag /> : <Dot tone={look?.tone} />}</View>
             </View>
         </Touch>
     );
@@ -72,6 +68,12 @@ export const MonthGrid = ({ month, today, chosen, describe, onChoose }) => {
                         </Type>
                     </Line>
                 ))}
+                <Line gap={2} style={styles.key}>
+                    <Flag />
+                    <Type variant="caption" muted>
+                        {OUTSIDE_FLAG.text}
+                    </Type>
+                </Line>
             </Line>
         </>
     );

@@ -67,5 +67,5 @@ export const TodayCard = ({ title, onPress }) => {
 const styles = StyleSheet.create({
     card: { padding: 18, gap: 8 },
     heading: { minHeight: TOUCH_SIZE, gap: 2 },
-    state: { flex: 1, minHeight: 24 },
+    state: { flex: 1 },
 });

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
+import { isLive } from '../../../../domain/calls.js';
 import { useCalls } from '../../hooks/useCallAction.js';
+import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors, shadows, tones, TOUCH_SIZE } from '../../theme/index.js';
 import { Icon } from '../common/Icon.js';
 import { Touch } from '../common/Touch.js';
 import { Type } from '../common/Type.js';
+import { toast } from '../ui/toast.js';
 
 function useCallOnScreen(navigation) {
     const subscribe = useCallback(
@@ -18,12 +21,25 @@ function useCallOnScreen(navigation) {
     });
 }
 
+/** Says that the call which rang or ran here is over, whichever screen is open. */
+function useEndNotice(involvedId) {
+    const { calls } = useWorkspace();
+    useEffect(
+        () => () => {
+            const call = calls.getState().byId[involvedId];
+            if (call && !isLive(call)) toast.info('Call ended');
+        },
+        [calls, involvedId],
+    );
+}
+
 /** Opens a call that rings, and offers the way back to one's own call from every other screen. */
 export const CallOverlay = () => {
     const navigation = useNavigation();
     const incomingId = useCalls((state) => state.incomingId);
     const currentId = useCalls(({ current }) => current?.callId);
     const onScreenId = useCallOnScreen(navigation);
+    useEndNotice(currentId ?? incomingId);
 
     useEffect(() => {
         if (incomingId && !currentId) navigation.navigate('Call', { id: incomingId });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { describeCall, isLive } from '../../../../domain/calls.js';
 import { titleOf } from '../../../../domain/chatText.js';
@@ -13,7 +13,7 @@ import { Group } from '../ui/Group.js';
 import { Row } from '../ui/Row.js';
 import { CallTimer } from './CallTimer.js';
 
-const AVATAR_SIZE = 104;
+const SHORT_SCREEN = 700;
 
 /** What to say in place of the timer, if anything. */
 function statusOf({ call, own, isRinging, isGroup, caller }) {
@@ -32,15 +32,17 @@ export const CallSummary = ({ call, own }) => {
     const conversation = useStore(chat, ({ conversations }) => conversations[call.conversationId]);
     const isRinging = useCalls(({ incomingId }) => incomingId === call.id);
     const { id, isGroup, pictureId, peerId = call.startedBy } = conversation ?? {};
+    const isShort = useWindowDimensions().height < SHORT_SCREEN;
+    const avatarSize = isShort ? 56 : 104;
     const status = statusOf({ call, own, isRinging, isGroup, caller: byId[call.startedBy] });
 
     return (
         <>
-            <View style={styles.top}>
+            <View style={[styles.top, !isShort && styles.roomy]}>
                 {isGroup ? (
-                    <Avatar id={id} imageId={pictureId} icon="account-group" size={AVATAR_SIZE} />
+                    <Avatar id={id} imageId={pictureId} icon="account-group" size={avatarSize} />
                 ) : (
-                    <PersonAvatar person={byId[peerId]} size={AVATAR_SIZE} />
+                    <PersonAvatar person={byId[peerId]} size={avatarSize} />
                 )}
                 <Type variant="headline" center lines={2} style={styles.title}>
                     {titleOf(conversation ?? { peerId }, byId)}
@@ -82,6 +84,7 @@ export const CallSummary = ({ call, own }) => {
 };
 
 const styles = StyleSheet.create({
-    top: { alignItems: 'center', gap: 4, paddingVertical: 24 },
+    top: { alignItems: 'center', gap: 4 },
+    roomy: { paddingVertical: 24 },
     title: { marginTop: 12, maxWidth: '100%' },
 });

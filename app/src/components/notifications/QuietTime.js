@@ -1,39 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, TOUCH_SIZE } from '../../theme/index.js';
-import { Touch } from '../common/Touch.js';
 import { Type } from '../common/Type.js';
+import { WeekdayChoice } from '../company/WeekdayChoice.js';
 import { Group } from '../ui/Group.js';
 import { Row, SwitchRow } from '../ui/Row.js';
 import { QuietHoursSheet } from './QuietHoursSheet.js';
 
 const NIGHT = { from: '22:00', to: '07:00' };
-const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
-const WEEK = [1, 2, 3, 4, 5, 6, 0];
-
-const DayChoice = ({ days, onChange }) => (
-    <View role="group" aria-label="Quiet all day on" style={styles.days}>
-        {WEEK.map((day) => {
-            const chosen = days.includes(day);
-            return (
-                <Touch
-                    key={day}
-                    role="checkbox"
-                    label={DAY_NAMES[day]}
-                    aria-checked={chosen}
-                    onPress={() =>
-                        onChange(chosen ? days.filter((other) => other !== day) : [...days, day])
-                    }
-                    style={[styles.day, chosen && styles.chosen]}
-                >
-                    <Type variant="label" color={chosen ? colors.onPrimary : colors.textSoft}>
-                        {DAY_NAMES[day].slice(0, 3)}
-                    </Type>
-                </Touch>
-            );
-        })}
-    </View>
-);
 
 export const QuietTime = ({ settings: { quietHours, quietDays, timezone }, onChange }) => {
     const [editing, setEditing] = useState(false);
@@ -74,7 +47,12 @@ export const QuietTime = ({ settings: { quietHours, quietDays, timezone }, onCha
             )}
             <View style={styles.wholeDays}>
                 <Type variant="rowTitle">Quiet all day on</Type>
-                <DayChoice days={quietDays} onChange={(days) => save({ quietDays: days })} />
+                <WeekdayChoice
+                    label="Quiet all day on"
+                    sunday={0}
+                    days={quietDays}
+                    onChange={(days) => save({ quietDays: days })}
+                />
             </View>
             {editing && (
                 <QuietHoursSheet
@@ -87,16 +65,4 @@ export const QuietTime = ({ settings: { quietHours, quietDays, timezone }, onCha
     );
 };
 
-const styles = StyleSheet.create({
-    wholeDays: { padding: 14, gap: 10 },
-    days: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
-    day: {
-        minWidth: TOUCH_SIZE,
-        minHeight: TOUCH_SIZE,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: TOUCH_SIZE / 2,
-        backgroundColor: colors.divider,
-    },
-    chosen: { backgroundColor: colors.primary },
-});
+const styles = StyleSheet.create({ wholeDays: { padding: 14, gap: 10 } });

@@ -9,10 +9,10 @@ export const ProfileTop = ({ person }) => (
         <View style={styles.ring}>
             <PersonAvatar person={person} size={88} />
         </View>
-        <Type variant="headline" color={colors.onPrimary} center>
+        <Type variant="headline" color={colors.onPrimary} center style={styles.words}>
             {nameOf(person)}
         </Type>
-        <Type color={colors.onPrimarySoft} center>
+        <Type color={colors.onPrimarySoft} center style={styles.words}>
             {dotted(capitalized(person.role), person.username)}
         </Type>
     </View>
@@ -26,5 +26,6 @@ const styles = StyleSheet.create({
         borderRadius: radius.card,
         backgroundColor: colors.primary,
     },
+    words: { alignSelf: 'stretch' },
     ring: { marginBottom: 8, borderWidth: 3, borderRadius: 47, borderColor: colors.onPrimary },
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { byteSize } from '../../utils/wording.js';
 import { Labelled } from '../common/Labelled.js';
@@ -26,14 +25,14 @@ export const AttachmentRow = ({ file, onRemove }) => {
     );
 };
 
-/** A form's `attachmentIds`. `initial` are the files behind the ids that it starts with. */
-export const AttachmentsField = ({ form, initial, onBusyChange }) => {
+/** A form's `attachmentIds`. Its `knownFiles` are the files behind them. */
+export const AttachmentsField = ({ form, onBusyChange }) => {
     const { field, fieldState } = useController({ control: form.control, name: 'attachmentIds' });
-    const [known, setKnown] = useState(initial);
-    const files = known.filter(({ id }) => field.value.includes(id));
+    const { field: known } = useController({ control: form.control, name: 'knownFiles' });
+    const files = known.value.filter(({ id }) => field.value.includes(id));
 
     function add(file) {
-        setKnown((earlier) => [...earlier, file]);
+        known.onChange([...form.getValues(known.name), file]);
         field.onChange([...form.getValues(field.name), file.id]);
     }
     const remove = (file) => field.onChange(field.value.filter((id) => id !== file.id));

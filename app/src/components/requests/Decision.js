@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { awaitsDecisionBy, decision as decisionSchema } from '../../../../domain/requests.js';
+import { useCloseGuard } from '../../hooks/useLeaveGuard.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors } from '../../theme/index.js';
 import { ActionButton } from '../common/ActionButton.js';
 import { FormField } from '../common/FormField.js';
 import { SubmitButton } from '../common/SubmitButton.js';
-import { confirm } from '../ui/confirm.js';
 import { Line } from '../ui/Line.js';
 import { Sheet } from '../ui/Sheet.js';
 import { toast } from '../ui/toast.js';
@@ -51,10 +51,7 @@ export const DecisionSheet = ({ request, decision, onClose }) => {
         },
     });
 
-    async function close() {
-        const question = { title: 'Discard your comment?', action: 'Discard', danger: true };
-        if (!form.getValues('comment').trim() || (await confirm(question))) onClose();
-    }
+    const close = useCloseGuard(form, onClose);
 
     return (
         <Sheet title={`${verb} this request?`} onClose={close}>

@@ -8,7 +8,7 @@ import { StatusBadge } from '../ui/Badges.js';
 import { Fact } from '../ui/Fact.js';
 import { IconTile } from '../ui/IconTile.js';
 import { Fill, Line } from '../ui/Line.js';
-import { datesText, REQUEST_STATUS_LOOKS, REQUEST_TYPE_LOOKS } from './looks.js';
+import { amountText, datesText, REQUEST_STATUS_LOOKS, REQUEST_TYPE_LOOKS } from './looks.js';
 
 /** Who asks for what. A `brief` one cuts the reason short. */
 export const RequestFacts = ({ request, brief }) => {
@@ -30,7 +30,7 @@ export const RequestFacts = ({ request, brief }) => {
                 <StatusBadge {...REQUEST_STATUS_LOOKS[request.status]} />
             </Line>
             <Fact label="Dates" value={datesText(request)} />
-            <Fact label="Amount" value={request.amount} />
+            <Fact label="Amount" value={request.amount && amountText(request.amount)} />
             {request.reason ? (
                 <Type variant="reading" color={colors.textSoft} lines={brief ? 2 : undefined}>
                     {request.reason}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { REQUEST_TYPES, requestDetails } from '../../../../domain/requests.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
@@ -10,6 +10,7 @@ import { ChoiceField } from '../common/ChoiceField.js';
 import { DateField } from '../common/DateField.js';
 import { FormField } from '../common/FormField.js';
 import { SubmitButton } from '../common/SubmitButton.js';
+import { Notice } from '../ui/Notice.js';
 import { AttachmentsField } from './Attachments.js';
 import { REQUEST_TYPE_LOOKS } from './looks.js';
 
@@ -43,11 +44,13 @@ export const RequestForm = ({ saved = BLANK, onSubmit }) => {
             amount: saved.amount ?? '',
             reason: saved.reason,
             attachmentIds: saved.attachments.map(({ id }) => id),
+            knownFiles: saved.attachments,
             draft: false,
         },
         onSubmit: (details) => sendOnce(details, onSubmit),
     });
     const [type, startDate] = useWatch({ control: form.control, name: ['type', 'startDate'] });
+    const { errors } = useFormState({ control: form.control });
     useLeaveGuard(form);
 
     function send(draft) {
@@ -83,7 +86,11 @@ export const RequestForm = ({ saved = BLANK, onSubmit }) => {
                 />
             )}
             <FormField form={form} name="reason" label="Reason" multiline />
-            <AttachmentsField form={form} initial={saved.attachments} onBusyChange={setUploading} />
+            <AttachmentsField form={form} onBusyChange={setUploading} />
+            {/* A date cannot take the focus, so nothing scrolls to its error. */}
+            {(errors.startDate || errors.endDate) && (
+                <Notice tone="error" text="Check the dates above" />
+            )}
             <SubmitButton
                 form={form}
                 title="Submit request"

@@ -17,6 +17,8 @@ export const REQUEST_STATUS_LOOKS = {
     withdrawn: { text: 'Withdrawn', tone: 'neutral' },
 };
 
+export const amountText = (amount) => amount.replace(/\B(?=(\d{3})+\.)/g, ',');
+
 export function datesText({ startDate, endDate }) {
     const dates = [...new Set([startDate, endDate].filter(Boolean))];
     const range = dates.map((date) => shortDate(date)).join(' – ');

@@ -1,4 +1,5 @@
 import { ending } from '../../../../domain/signing.js';
+import { useCloseGuard } from '../../hooks/useLeaveGuard.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { FormField } from '../common/FormField.js';
 import { SubmitButton } from '../common/SubmitButton.js';
@@ -10,8 +11,10 @@ export const EndingSheet = ({ title, action, onEnd, onClose }) => {
         defaults: { reason: '' },
         onSubmit: ({ reason }) => onEnd(reason).then(onClose),
     });
+    const close = useCloseGuard(form, onClose);
+
     return (
-        <Sheet title={title} onClose={onClose}>
+        <Sheet title={title} onClose={close}>
             <FormField
                 form={form}
                 name="reason"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { offline } from '../../../../domain/errors.js';
 import { FILE_CHANGED, isTurnOf, whyCannotSign } from '../../../../domain/signing.js';
@@ -14,7 +14,7 @@ import { EndingSheet } from './EndingSheet.js';
 import { SignSheet } from './SignSheet.js';
 import { describeStep } from './wording.js';
 
-function noticeFor(flow, userId, people, online) {
+function noticeFor(flow, { userId, people, online, placement }) {
     const lastStep = flow.events[flow.events.length - 1];
     if (flow.status === 'completed') return { tone: 'success', text: 'Everyone has signed' };
     if (flow.status === 'declined')
@@ -28,7 +28,7 @@ function noticeFor(flow, userId, people, online) {
     const obstacle = online ? whyCannotSign(flow, userId) : offline().message;
     return obstacle
         ? { tone: 'warning', text: obstacle }
-        : { text: 'Tap the page to move your signature' };
+        : { text: `You sign on page ${placement.page}. Tap a page to move your signature.` };
 }
 
 /** The foot of the Sign screen: where the flow stands, and what this person can do about it. */
@@ -57,7 +57,9 @@ export const SigningPanel = ({ flow, placement, isShown }) => {
 
     return (
         <View style={styles.panel}>
-            <Notice {...noticeFor(flow, userId, names, online)} />
+            <ScrollView tabIndex={0} style={styles.notice}>
+                <Notice {...noticeFor(flow, { userId, people: names, online, placement })} />
+            </ScrollView>
             <Line gap={space.gap}>
                 {isOpen && flow.starterId === userId ? (
                     <ActionButton
@@ -106,5 +108,7 @@ const styles = StyleSheet.create({
         borderTopColor: colors.border,
         backgroundColor: colors.card,
     },
+    // A long reason for declining must leave room for the document.
+    notice: { maxHeight: 132 },
     button: { flexGrow: 1 },
 });

@@ -5,7 +5,7 @@ import { ActionButton } from '../common/ActionButton.js';
 
 const BUTTONS = {
     todo: { title: 'Start', icon: 'play', kind: 'soft' },
-    in_progress: { title: 'Mark as done', icon: 'check', kind: 'success' },
+    in_progress: { title: 'Mark as done', icon: 'check', kind: 'primary' },
     done: { title: 'Reopen', icon: 'restore', kind: 'outline' },
 };
 

@@ -25,8 +25,8 @@ export const TaskSummary = ({ task, clock, onPress }) => {
                 </Type>
                 <Type variant="detail" muted lines={2}>
                     {dotted(
-                        `${isMine ? 'From' : 'For'} ${nameOf(other)}`,
                         task.dueAt && `Due ${dueText(clock, task.dueAt)}`,
+                        `${isMine ? 'From' : 'For'} ${nameOf(other)}`,
                         task.checklist.length && `${checklistProgress(task)} ticked`,
                         task.commentCount && counted(task.commentCount, 'comment'),
                     )}

@@ -1,5 +1,6 @@
-import { END_OF_DAY } from '../../../../domain/companyTime.js';
-import { companyDayAndTime, companyDayName } from '../../utils/companyDates.js';
+import { END_OF_DAY, shiftDate } from '../../../../domain/companyTime.js';
+import { companyDayName } from '../../utils/companyDates.js';
+import { shortDate } from '../../utils/dates.js';
 
 export const TASK_STATUS_LOOKS = {
     todo: { text: 'To do', tone: 'blue', icon: 'circle-outline' },
@@ -14,10 +15,13 @@ export const PRIORITY_LOOKS = {
     high: { text: 'High', tone: 'error', icon: 'arrow-up' },
 };
 
-export const dueText = (clock, dueAt) =>
-    clock.timeOf(dueAt) === END_OF_DAY
-        ? companyDayName(clock, clock.dateOf(dueAt))
-        : companyDayAndTime(clock, dueAt);
+/** Never a bare weekday, which for a past date would read as one still to come. */
+export function dueText(clock, dueAt) {
+    const [date, time] = [clock.dateOf(dueAt), clock.timeOf(dueAt)];
+    const isNear = date >= shiftDate(clock.today, -1) && date <= shiftDate(clock.today, 1);
+    const day = isNear ? companyDayName(clock, date).toLowerCase() : shortDate(date);
+    return time === END_OF_DAY ? day : `${day}, ${time}`;
+}
 
 export const checklistProgress = ({ checklist }) =>
     `${checklist.filter(({ done }) => done).length} of ${checklist.length}`;

@@ -1,3 +1,4 @@
+import { forAdmins } from '../../components/people/forAdmins.js';
 import { AccountScreen } from '../../screens/people/AccountScreen.js';
 import { AuditScreen } from '../../screens/people/AuditScreen.js';
 import { ColleagueScreen } from '../../screens/people/ColleagueScreen.js';
@@ -10,8 +11,8 @@ export const peopleRoutes = [
     { name: 'Profile', path: 'profile', component: ProfileScreen },
     { name: 'Directory', path: 'directory', component: DirectoryScreen },
     { name: 'Colleague', path: 'directory/:id', component: ColleagueScreen },
-    { name: 'Account', path: 'account/:id?', component: AccountScreen },
+    { name: 'Account', path: 'account/:id?', component: forAdmins(AccountScreen) },
     { name: 'Devices', path: 'devices', component: DevicesScreen },
-    { name: 'Audit', path: 'audit', component: AuditScreen },
+    { name: 'Audit', path: 'audit', component: forAdmins(AuditScreen) },
     { name: 'Outbox', path: 'unsent', component: OutboxScreen },
 ];

@@ -1,3 +1,4 @@
+import { forAdmins } from '../../components/people/forAdmins.js';
 import { AttendanceScreen } from '../../screens/attendance/AttendanceScreen.js';
 import { ColleagueAttendanceScreen } from '../../screens/attendance/ColleagueAttendanceScreen.js';
 import { CompanySettingsScreen } from '../../screens/company/CompanySettingsScreen.js';
@@ -43,8 +44,8 @@ export const workRoutes = [
     { name: 'Request', path: 'requests/:id', component: RequestScreen },
     { name: 'RequestEdit', path: 'write-request', component: RequestEditScreen },
     { name: 'Post', path: 'news/:id', component: PostScreen },
-    { name: 'PostEdit', path: 'write-post', component: PostEditScreen },
+    { name: 'PostEdit', path: 'write-post', component: forAdmins(PostEditScreen) },
     { name: 'Sites', path: 'sites', component: SitesScreen },
-    { name: 'Site', path: 'site', component: SiteScreen },
-    { name: 'CompanySettings', path: 'company', component: CompanySettingsScreen },
+    { name: 'Site', path: 'site', component: forAdmins(SiteScreen) },
+    { name: 'CompanySettings', path: 'company', component: forAdmins(CompanySettingsScreen) },
 ];

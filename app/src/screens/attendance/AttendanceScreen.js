@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useStore } from 'zustand';
 import { AttendanceMonth } from '../../components/attendance/AttendanceMonth.js';
 import { TeamDay } from '../../components/attendance/TeamDay.js';
 import { TodayCard } from '../../components/attendance/TodayCard.js';
@@ -14,7 +15,8 @@ const VIEWS = [
 ];
 
 export const AttendanceScreen = () => {
-    const { userId } = useWorkspace();
+    const { attendance, userId } = useWorkspace();
+    const isLoaded = useStore(attendance, ({ loaded }) => loaded);
     const hasTeam = useTeam().size > 0;
     const [view, setView] = useState('mine');
 
@@ -26,7 +28,7 @@ export const AttendanceScreen = () => {
                 <TeamDay />
             ) : (
                 <ScrollingColumn>
-                    <TodayCard title="Today" />
+                    {isLoaded && <TodayCard title="Today" />}
                     <AttendanceMonth userId={userId} />
                 </ScrollingColumn>
             )}

@@ -16,12 +16,12 @@ import { useClient } from '../../hooks/useWorkspace.js';
 
 export const SignInScreen = () => {
     const client = useClient();
-    const { notice, serverUrl } = useStore(client);
+    const { notice, serverUrl, returning } = useStore(client);
     const [sheet, setSheet] = useState(serverUrl ? null : 'server');
     const closeSheet = () => setSheet(null);
     const form = useSchemaForm({
         schema: credentials,
-        defaults: { companyCode: '', username: '', password: '' },
+        defaults: { companyCode: '', username: '', password: '', ...returning },
         onSubmit: (values) => (serverUrl ? client.signIn(values) : setSheet('server')),
     });
     const thenFocus = (name) => ({

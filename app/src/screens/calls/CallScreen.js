@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { isLive } from '../../../../domain/calls.js';
 import { CallControls } from '../../components/calls/CallControls.js';
 import { CallSummary } from '../../components/calls/CallSummary.js';
 import { ActionButton } from '../../components/common/ActionButton.js';
@@ -8,7 +7,6 @@ import { Spinner } from '../../components/common/Spinner.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { Page, ScrollingColumn } from '../../components/ui/Page.js';
 import { FailurePlaceholder } from '../../components/ui/Placeholder.js';
-import { toast } from '../../components/ui/toast.js';
 import { useCalls } from '../../hooks/useCallAction.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 
@@ -16,18 +14,15 @@ const NO_AUDIO =
     'The audio could not connect. This network may block calls: try another one, or tell your admin.';
 
 /** Leaves the screen once a call that rang or ran here no longer does. */
-function useExit(navigation, id, isInvolved) {
-    const { calls } = useWorkspace();
+function useExit(navigation, isInvolved) {
     const isFocused = useIsFocused();
     const wasInvolved = useRef(false);
 
     useEffect(() => {
         wasInvolved.current ||= isInvolved;
         if (isInvolved || !wasInvolved.current || !isFocused) return;
-        const call = calls.getState().byId[id];
-        if (call && !isLive(call)) toast.info('Call ended');
         navigation.goBack();
-    }, [calls, navigation, id, isInvolved, isFocused]);
+    }, [navigation, isInvolved, isFocused]);
 }
 
 export const CallScreen = ({ navigation, route }) => {
@@ -39,7 +34,7 @@ export const CallScreen = ({ navigation, route }) => {
         [state.incomingId, state.joiningId, state.current?.callId].includes(id),
     );
     const [failure, setFailure] = useState(null);
-    useExit(navigation, id, isInvolved);
+    useExit(navigation, isInvolved);
 
     const load = useCallback(() => calls.load(id).catch(setFailure), [calls, id]);
     const isKnown = Boolean(call);
@@ -54,7 +49,8 @@ export const CallScreen = ({ navigation, route }) => {
     }
     return (
         <Page title="Call">
-            <ScrollingColumn>
+            {/* So that a keyboard can scroll it, though it holds no button. */}
+            <ScrollingColumn tabIndex={0}>
                 {own?.status === 'failed' && (
                     <>
                         <Notice tone="error" text={NO_AUDIO} />

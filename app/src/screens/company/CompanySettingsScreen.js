@@ -28,7 +28,8 @@ const SettingsForm = ({ settings, onSaved }) => {
         schema: settingChanges,
         defaults: { approvalLevels, allowCheckInWithoutPhoto, workingDays },
         async onSubmit(values) {
-            await company.changeSettings(values);
+            const changes = form.edited(values);
+            if (Object.keys(changes).length) await company.changeSettings(changes);
             toast.success('Settings saved');
             onSaved();
         },

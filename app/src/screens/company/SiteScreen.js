@@ -17,6 +17,9 @@ import { colors } from '../../theme/index.js';
 const BLANK = { name: '', lat: '', lng: '', radiusM: DEFAULT_RADIUS_M };
 // The decimal keypad of an iPhone has no minus sign.
 const SIGNED_NUMBER = { ...AS_TYPED, keyboardType: 'numbers-and-punctuation' };
+// Maps copy both numbers at once, as `52.52, 13.405`.
+const PAIR = /^([^,]*\.[^,]*),([^,]*\.[^,]*)$/;
+const EDITED = { shouldDirty: true, shouldValidate: true };
 const REMOVE_QUESTION = {
     title: 'Remove this site?',
     text: 'Past check-ins keep its name. New ones there will be flagged as outside.',
@@ -32,15 +35,26 @@ const SiteForm = ({ site = BLANK, onDone }) => {
         schema: newSite,
         defaults: { name, lat: `${lat}`, lng: `${lng}`, radiusM: `${radiusM}` },
         async onSubmit(values) {
-            await (id ? sites.change(id, values) : sendOnce(values, sites.add));
+            await (id ? sites.change(site, values) : sendOnce(values, sites.add, sites.change));
             onDone();
         },
     });
     useLeaveGuard(form);
 
+    function splitPair() {
+        const [, first, second] = PAIR.exec(form.getValues('lat')) ?? [];
+        if (!first) return;
+        form.setValue('lat', first.trim(), EDITED);
+        form.setValue('lng', second.trim(), EDITED);
+    }
+    function save() {
+        splitPair();
+        form.submit();
+    }
+
     const [locate, locating] = useAction(async () => {
         for (const [axis, degrees] of Object.entries((await capturePosition(platform)) ?? {})) {
-            form.setValue(axis, degrees.toFixed(6), { shouldDirty: true, shouldValidate: true });
+            form.setValue(axis, degrees.toFixed(6), EDITED);
         }
     });
     const [remove] = useAction(async () => {
@@ -59,7 +73,14 @@ const SiteForm = ({ site = BLANK, onDone }) => {
                 busy={locating}
                 onPress={locate}
             />
-            <FormField form={form} name="lat" label="Latitude" {...SIGNED_NUMBER} />
+            <FormField
+                form={form}
+                name="lat"
+                label="Latitude"
+                hint="You can paste both numbers from a map here."
+                onBlur={splitPair}
+                {...SIGNED_NUMBER}
+            />
             <FormField form={form} name="lng" label="Longitude" {...SIGNED_NUMBER} />
             <FormField
                 form={form}
@@ -68,7 +89,7 @@ const SiteForm = ({ site = BLANK, onDone }) => {
                 hint="A check-in further away is saved, and flagged for the manager."
                 inputMode="numeric"
             />
-            <SubmitButton form={form} title="Save site" />
+            <SubmitButton form={form} title="Save site" onPress={save} />
             {id && (
                 <ActionButton
                     kind="outline"

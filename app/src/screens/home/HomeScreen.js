@@ -8,6 +8,7 @@ import { CountTile } from '../../components/ui/CountTile.js';
 import { Group } from '../../components/ui/Group.js';
 import { Line } from '../../components/ui/Line.js';
 import { Page } from '../../components/ui/Page.js';
+import { FailurePlaceholder } from '../../components/ui/Placeholder.js';
 import { Row } from '../../components/ui/Row.js';
 import { useAttendanceMonth } from '../../hooks/useAttendance.js';
 import { useChatBadge } from '../../hooks/useChat.js';
@@ -26,7 +27,9 @@ const NEWEST_POSTS = 3;
 function greeting(now, { fullName }) {
     const hour = new Date(now).getHours();
     const partOfDay = hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening';
-    return `Good ${partOfDay}, ${fullName.split(' ')[0]}`;
+    // A word that ends in a point is a title or an initial.
+    const name = fullName.split(/\s+/).find((word) => !word.endsWith('.')) ?? fullName;
+    return `Good ${partOfDay}, ${name}`;
 }
 
 const Counts = ({ navigate }) => {
@@ -70,17 +73,15 @@ const Counts = ({ navigate }) => {
 const LatestNews = ({ navigate }) => {
     const { news } = useWorkspace();
     const posts = useRecords(news).slice(0, NEWEST_POSTS);
-    const { loading, failure } = useSyncStatus(news);
     const look = { icon: 'bullhorn', tone: 'cyan', chevron: true };
 
     return (
         <Group title="Latest news" icon="newspaper-variant" tone="cyan">
-            {loading && <Spinner />}
-            {!loading && !posts.length && (
+            {!posts.length && (
                 <Row
                     {...look}
-                    title={failure ? 'Could not load the news' : 'No news yet'}
-                    detail={failure?.message ?? 'Announcements will appear here'}
+                    title="No news yet"
+                    detail="Announcements will appear here"
                     onPress={() => navigate('News')}
                 />
             )}
@@ -143,14 +144,23 @@ const Work = ({ navigate, today }) => {
 
 export const HomeScreen = ({ navigation: { navigate } }) => {
     const { now, today } = useCompanyClock();
+    const me = useMe();
+    // Until the first sync, every count would be a false zero.
+    const { loading, failure, onReload } = useSyncStatus(useWorkspace().news);
     const search = { icon: 'magnify', label: 'Search', onPress: () => navigate('Search') };
 
     return (
         <Page scroll title="Home" actions={[search]}>
-            <TodayCard title={greeting(now, useMe())} onPress={() => navigate('Attendance')} />
-            <Counts navigate={navigate} />
-            <LatestNews navigate={navigate} />
-            <Work navigate={navigate} today={today} />
+            {loading && <Spinner />}
+            {failure && <FailurePlaceholder failure={failure} onRetry={onReload} />}
+            {!loading && !failure && (
+                <>
+                    <TodayCard title={greeting(now, me)} onPress={() => navigate('Attendance')} />
+                    <Counts navigate={navigate} />
+                    <LatestNews navigate={navigate} />
+                    <Work navigate={navigate} today={today} />
+                </>
+            )}
         </Page>
     );
 };

@@ -60,7 +60,9 @@ export const PostEditScreen = ({ navigation, route: { params = {} } }) => {
     const sendOnce = useSendOnce();
 
     async function save(post) {
-        await (params.id ? news.change(params.id, post) : sendOnce(post, news.publish));
+        await (params.id
+            ? news.change(found.record, post)
+            : sendOnce(post, news.publish, news.change));
         navigation.goBack();
     }
 

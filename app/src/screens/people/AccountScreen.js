@@ -30,10 +30,9 @@ const AccountForm = ({ person, onDone }) => {
         schema: person ? accountChanges : newAccount,
         defaults: person ?? BLANK,
         async onSubmit(values) {
-            // Only what was edited, so that a form left open undoes nobody else's change.
-            const isEdited = ([name]) => form.getFieldState(name).isDirty;
-            const edited = Object.fromEntries(Object.entries(values).filter(isEdited));
-            await (person ? people.changeAccount(person.id, edited) : people.issueAccount(values));
+            await (person
+                ? people.changeAccount(person.id, form.edited(values))
+                : people.issueAccount(values));
             toast.success(
                 person ? 'Account saved' : `${values.fullName} can sign in as ${values.username}`,
             );

@@ -26,7 +26,9 @@ export const DevicesScreen = () => {
             icon="cellphone-link"
             tone="blue"
             title={session.deviceName}
-            detail={`Last used: ${dayAndTime(session.refreshedAt)}`}
+            detail={
+                session.current ? 'In use now' : `Last used: ${dayAndTime(session.refreshedAt)}`
+            }
             trailing={session.current && <StatusBadge tone="success" text="This one" />}
             control={
                 !session.current && (

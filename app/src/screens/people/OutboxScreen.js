@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { ActionButton } from '../../components/common/ActionButton.js';
 import { Type } from '../../components/common/Type.js';
 import { TransferRow } from '../../components/files/TransferRow.js';
@@ -9,6 +8,7 @@ import { confirm } from '../../components/ui/confirm.js';
 import { Page } from '../../components/ui/Page.js';
 import { RecordList } from '../../components/ui/RecordList.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useUnsent } from '../../hooks/useUnsent.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { space, tones } from '../../theme/index.js';
 import { dayAndTime } from '../../utils/dates.js';
@@ -57,9 +57,7 @@ const QueuedWrite = ({ item }) => {
 };
 
 export const OutboxScreen = () => {
-    const { outbox, transfers } = useWorkspace();
-    const writes = useStore(outbox, ({ items }) => items);
-    const uploads = useStore(transfers, ({ items }) => items);
+    const unsent = useUnsent();
 
     const renderItem = (item) =>
         item.target ? (
@@ -74,13 +72,7 @@ export const OutboxScreen = () => {
         <Page title="Unsent items">
             <RecordList
                 cards
-                items={[
-                    ...writes,
-                    ...uploads.filter(
-                        ({ id, isDelivered }) =>
-                            !isDelivered && !writes.some((write) => write.id === id),
-                    ),
-                ]}
+                items={unsent}
                 renderItem={renderItem}
                 placeholder={{
                     icon: 'check-all',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { SourceSheet } from '../../components/files/SourceSheet.js';
 import { PasswordSheet, PhoneSheet } from '../../components/people/ProfileSheets.js';
 import { ProfileTop } from '../../components/people/ProfileTop.js';
+import { CountBadge } from '../../components/ui/Badges.js';
 import { Card } from '../../components/ui/Card.js';
 import { confirm } from '../../components/ui/confirm.js';
 import { Group } from '../../components/ui/Group.js';
@@ -9,12 +10,14 @@ import { Page } from '../../components/ui/Page.js';
 import { Row } from '../../components/ui/Row.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useMe } from '../../hooks/usePeople.js';
+import { useUnsent } from '../../hooks/useUnsent.js';
 import { useClient, useWorkspace } from '../../hooks/useWorkspace.js';
 import { counted } from '../../utils/wording.js';
 
 export const ProfileScreen = ({ navigation }) => {
     const client = useClient();
-    const { outbox, transfers, people } = useWorkspace();
+    const { people } = useWorkspace();
+    const unsent = useUnsent().length;
     const me = useMe();
     const [sheet, setSheet] = useState(null);
     const closeSheet = () => setSheet(null);
@@ -22,7 +25,6 @@ export const ProfileScreen = ({ navigation }) => {
     const [changePicture, savingPicture] = useAction(people.changePicture);
 
     const [signOut] = useAction(async () => {
-        const unsent = outbox.getState().items.length + transfers.getState().items.length;
         const loss = unsent ? `${counted(unsent, 'unsent item')} will be lost. ` : '';
         const text = `${loss}Drafts and downloaded files are removed from this device.`;
         if (await confirm({ title: 'Sign out?', text, action: 'Sign out', danger: true }))
@@ -83,7 +85,13 @@ export const ProfileScreen = ({ navigation }) => {
                     title="Offline storage"
                     {...opens('OfflineStorage')}
                 />
-                <Row icon="tray-arrow-up" tone="violet" title="Unsent items" {...opens('Outbox')} />
+                <Row
+                    icon="tray-arrow-up"
+                    tone="violet"
+                    title="Unsent items"
+                    trailing={<CountBadge quiet count={unsent} />}
+                    {...opens('Outbox')}
+                />
                 <Row
                     icon="cellphone-link"
                     tone="blue"

@@ -59,8 +59,7 @@ const EditForm = ({ task, onSaved }) => {
     const [initial] = useState(() => valuesOf(task));
 
     async function save(values) {
-        const changes = Object.entries(values).filter(([name, value]) => value !== initial[name]);
-        if (changes.length) await tasks.edit(task, Object.fromEntries(changes));
+        await tasks.amend(task, values, initial);
         onSaved();
     }
     return <TaskForm initial={initial} canAssign={canAssign} action="Save" onSubmit={save} />;
@@ -72,7 +71,7 @@ export const TaskEditScreen = ({ navigation, route: { params = {} } }) => {
     const sendOnce = useSendOnce();
 
     async function create(values) {
-        const { id } = await sendOnce(values, tasks.create);
+        const { id } = await sendOnce(values, tasks.create, tasks.amend);
         navigation.replace('Task', { id });
     }
 

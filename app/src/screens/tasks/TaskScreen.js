@@ -17,7 +17,7 @@ import { useTask } from '../../hooks/useTasks.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors } from '../../theme/index.js';
 import { companyDayAndTime } from '../../utils/companyDates.js';
-import { nameOf } from '../../utils/wording.js';
+import { capitalized, nameOf } from '../../utils/wording.js';
 
 const CANCEL_QUESTION = {
     title: 'Cancel this task?',
@@ -43,7 +43,7 @@ const Overview = ({ task }) => {
             ) : null}
             <Fact label="Assignee" value={nameOf(usePerson(task.assigneeId))} />
             <Fact label="Created by" value={nameOf(usePerson(task.creatorId))} />
-            <Fact label="Due" value={dueAt ? dueText(clock, dueAt) : 'No date'} />
+            <Fact label="Due" value={dueAt ? capitalized(dueText(clock, dueAt)) : 'No date'} />
             <Fact label="Finished" value={completedAt && companyDayAndTime(clock, completedAt)} />
             <NextStatusButton task={task} />
         </Card>

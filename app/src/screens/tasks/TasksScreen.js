@@ -10,6 +10,7 @@ import { RecordList } from '../../components/ui/RecordList.js';
 import { Tabs } from '../../components/ui/Tabs.js';
 import { useCompanyClock } from '../../hooks/useCompany.js';
 import { useMe } from '../../hooks/usePeople.js';
+import { useRecords } from '../../hooks/useRecords.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { useTasks, useTaskScopes } from '../../hooks/useTasks.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
@@ -35,13 +36,21 @@ const mostPressingFirst = (a, b) => isOpen(b) - isOpen(a) || dueTime(a) - dueTim
 
 const NO_MATCH = { icon: 'filter-outline', title: 'No task matches', text: 'Try other filters.' };
 
+const EMPTY_SCOPES = {
+    mine: 'Nothing is assigned to you',
+    assigned: 'You have assigned no tasks',
+    team: 'Your team has no tasks',
+};
+
 export const TasksScreen = ({ navigation }) => {
     const [scope, setScope] = useState('mine');
     const [status, setStatus] = useState(null);
     const [due, setDue] = useState('any');
     const clock = useCompanyClock();
     const tasks = useTasks(scope);
-    const syncStatus = useSyncStatus(useWorkspace().tasks);
+    const store = useWorkspace().tasks;
+    const syncStatus = useSyncStatus(store);
+    const hasAnyTask = useRecords(store).length > 0;
 
     const shown = useMemo(() => {
         const { holds } = BY_DUE.find(({ value }) => value === due);
@@ -60,6 +69,10 @@ export const TasksScreen = ({ navigation }) => {
         title: create ? 'No tasks yet – create one' : 'No tasks yet',
         text: create ? undefined : 'Tasks that a manager gives you will appear under Mine.',
         action: create,
+        ...(hasAnyTask && {
+            title: EMPTY_SCOPES[scope],
+            text: 'Your other tasks are under the tabs above.',
+        }),
     };
     const dashboard = {
         icon: 'chart-bar',

@@ -13,7 +13,7 @@ export function createSites(workspace) {
     return {
         ...createRecordStore(workspace, 'site'),
         add: (site) => sync.after(http.post('/sites', site)),
-        change: (id, changes) => sync.after(http.patch(`/sites/${id}`, changes)),
+        change: ({ id }, changes) => sync.after(http.patch(`/sites/${id}`, changes)),
         remove: (id) => sync.after(http.delete(`/sites/${id}`)),
     };
 }

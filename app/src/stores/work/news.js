@@ -24,7 +24,7 @@ export function createNews(workspace) {
     return {
         ...createRecordStore(workspace, 'post'),
         publish: (post) => sync.after(http.post('/posts', post)),
-        change: (id, changes) => sync.after(http.patch(`/posts/${id}`, changes)),
+        change: ({ id }, changes) => sync.after(http.patch(`/posts/${id}`, changes)),
         remove: (id) => sync.after(http.delete(`/posts/${id}`)),
         setLiked: ({ id, title }, liked) => outbox.add(POST_LIKE, { id, title, liked }),
     };

@@ -16,6 +16,24 @@ export const withQueuedEdits = (task, queued) =>
             task,
         );
 
+const REPHRASED = {
+    status: (status) => `Status: ${status.replace('_', ' ')}`,
+    title: (title) => `Title: ${title}`,
+    description: (description) => `Description: ${description}`,
+    priority: (priority) => `Priority: ${priority}`,
+    assigneeId: () => 'Assignee changed',
+    dueAt: () => 'Due date changed',
+    checklist: (items) =>
+        items.map(({ text }) => (text ? `New item: ${text}` : 'Checklist changed')).join('\n'),
+};
+
+/** With the words that were typed, which exist nowhere else if the edit is refused. */
+export const describeTaskEdit = ({ title, changes }) =>
+    [
+        `Task "${title}"`,
+        ...Object.entries(changes).map(([name, value]) => REPHRASED[name](value)),
+    ].join('\n');
+
 export function createTasks(workspace) {
     const { http, sync, outbox } = workspace;
 
@@ -31,7 +49,7 @@ export function createTasks(workspace) {
     }
 
     outbox.define(TASK_EDIT, {
-        describe: ({ title }) => `Change to the task "${title}"`,
+        describe: describeTaskEdit,
         async send({ id, baseVersion, changes }, stamp, item) {
             const reply = await http
                 .patch(`/tasks/${id}`, { ...changes, baseVersion, ...stamp })
@@ -44,11 +62,21 @@ export function createTasks(workspace) {
         },
     });
 
+    /** `changes` has only the fields that changed, and `checklist` only such items. */
+    const edit = ({ id, title, version }, changes) =>
+        outbox.add(TASK_EDIT, { id, title, baseVersion: version, changes });
+
     return {
         ...createRecordStore(workspace, 'task'),
         create: (details) => sync.after(http.post('/tasks', details)),
-        /** `changes` has only the fields that changed, and `checklist` only such items. */
-        edit: ({ id, title, version }, changes) =>
-            outbox.add(TASK_EDIT, { id, title, baseVersion: version, changes }),
+        edit,
+        /** Queues those of a form's `values` that differ from `before`, and gives back the task. */
+        async amend(task, values, before = task) {
+            const changes = Object.entries(values).filter(
+                ([name, value]) => value !== before[name],
+            );
+            if (changes.length) await edit(task, Object.fromEntries(changes));
+            return task;
+        },
     };
 }
