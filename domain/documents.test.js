@@ -37,8 +37,9 @@ test('a numbered name is always a valid name', () => {
 });
 
 test('a name is refused when empty, too long or holding control characters', () => {
-    for (const name of [' ', 'x'.repeat(256), 'a\nb', 'invoice\u202efdp.exe', 'half\ud83d']) {
+    for (const name of [' ', 'x'.repeat(256), 'a\nb', 'invoice\u202efdp.exe']) {
         assert.equal(fileName.safeParse(name).success, false, JSON.stringify(name));
     }
+    assert.equal(fileName.parse('half\ud83d'), 'half\ufffd');
     assert.equal(fileName.parse(` ${'Báo cáo 😀'.normalize('NFD')} `), 'Báo cáo 😀');
 });

@@ -18,6 +18,8 @@ export function text(label, { max, required = true }) {
         .string({ error: ({ input }) => (input == null ? missing : `${label} must be text`) })
         .trim()
         .normalize('NFC')
+        // Half of a surrogate pair is no character, and the databases would not agree on it.
+        .overwrite((value) => value.replace(/\p{Cs}/gu, '\ufffd'))
         .refine((value) => value.length <= max || countCharacters(value) <= max, {
             error: `${label} can have at most ${limit} characters`,
         })

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { makeSnippet, matchesTerms, queryTerms } from './search.js';
+import { makeSnippet, matchesTerms, queryTerms, searchWords } from './search.js';
 import { prefixesOf, tokensOf } from './searchTokens.js';
 
 function marked(text, query) {
@@ -41,4 +41,13 @@ test('whatever matches is found through the index and gets a highlight', () => {
         assert.ok(highlights.length && snippet.isWellFormed());
     });
     fc.assert(property, { seed: 11, numRuns: 1000 });
+});
+
+test('plain ASCII is split into the same words as text with other letters in it', () => {
+    const piece = fc.oneof(fc.string({ unit: 'binary-ascii' }), fc.stringMatching(/^\w{25,45}$/));
+    const property = fc.property(fc.array(piece), (pieces) => {
+        const text = pieces.join('');
+        assert.deepEqual([...searchWords(text), 'я'], searchWords(`${text} я`));
+    });
+    fc.assert(property, { seed: 12, numRuns: 500 });
 });

@@ -9,9 +9,14 @@ function gramsOf(word) {
 }
 
 /** What an index holds for a text. */
-export const tokensOf = (text) => [
-    ...new Set(searchWords(text).flatMap((word) => (isUnspaced(word) ? gramsOf(word) : word))),
-];
+export function tokensOf(text) {
+    const tokens = new Set();
+    for (const word of searchWords(text)) {
+        if (isUnspaced(word)) gramsOf(word).forEach((gram) => tokens.add(gram));
+        else tokens.add(word);
+    }
+    return [...tokens];
+}
 
 /** A text matches the terms when each of these is the start of one of its tokens. */
 export const prefixesOf = (terms) =>

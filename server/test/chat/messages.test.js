@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { followMessages } from '../../src/features/chat/followers.js';
-import { openContext } from '../../src/context.js';
 import {
     createGroup,
     numbered,
@@ -176,25 +174,21 @@ test('mentions are of members only, are counted while unread, and follow edits',
     assert.equal((await say(ann, await openDirect(ann, bob), '@all')).mentionsAll, false);
 });
 
-test('a follower gets what was sent while it was not running, again after a failure, and once', async (t) => {
-    const group = await createGroup(ann, [bob]);
-    const sent = await say(ann, group, 'left behind');
-    const entry = { follower: 'audit', id: sent.id, messageIds: JSON.stringify([sent.id]) };
-    await server.context.db.insertInto('messageBacklog').values(entry).execute();
+test('what a crash left in the backlog is handed over, again after a failure, and once', async (t) => {
+    const own = await startTestServer({ LOG_LEVEL: 'silent' });
+    t.after(() => own.stop());
+    const { db, hooks } = own.context;
+    const { admin, hire } = await own.company();
+    const sent = await say(admin, await createGroup(admin, [await hire()]), 'left behind');
 
-    const context = await openContext({ ...server.settings, LOG_LEVEL: 'silent' });
-    t.after(() => context.close());
     const attempts = [];
-    const before = context.hooks.list('server:starting').length;
-    followMessages(context, 'audit', (_, rows) => {
+    hooks.add('messages:revised', (_, rows) => {
         if (attempts.push(textsOf(rows)) === 1) throw new Error('not yet');
     });
-    context.hooks.list('server:starting')[before]();
+    const entry = { change: 'revised', id: sent.id, messageIds: JSON.stringify([sent.id]) };
+    await db.insertInto('messageBacklog').values(entry).execute();
 
-    const backlog = context.db
-        .selectFrom('messageBacklog')
-        .selectAll()
-        .where('follower', '=', 'audit');
+    const backlog = db.selectFrom('messageBacklog').selectAll();
     await eventually(async () => !(await backlog.executeTakeFirst()));
     assert.deepEqual(attempts, [['left behind'], ['left behind']]);
 });

@@ -4,21 +4,25 @@ import {
     Refusal,
     signInNeeded,
 } from '../../../../domain/errors.js';
+import { precompiled } from '../../infra/database/precompiled.js';
 import { now } from '../../infra/ids.js';
 import { hashToken } from './tokens.js';
 
-/** The actor `{id, companyId, role, sessionId}` behind an access token, as of this moment. */
-export async function authenticate({ db }, token, { beforePasswordChange = false } = {}) {
-    if (typeof token !== 'string') throw signInNeeded('Sign in first');
-    const found = await db
+const findAccess = precompiled((db, { hash }) =>
+    db
         .selectFrom('tokens')
         .innerJoin('sessions', 'sessions.id', 'tokens.sessionId')
         .innerJoin('users', 'users.id', 'sessions.userId')
         .select(['users.id', 'companyId', 'role', 'sessionId'])
         .select(['active', 'mustChangePassword', 'endedAt', 'expiresAt'])
-        .where('hash', '=', hashToken(token))
-        .where('purpose', '=', 'access')
-        .executeTakeFirst();
+        .where('hash', '=', hash)
+        .where('purpose', '=', 'access'),
+);
+
+/** The actor `{id, companyId, role, sessionId}` behind an access token, as of this moment. */
+export async function authenticate({ db }, token, { beforePasswordChange = false } = {}) {
+    if (typeof token !== 'string') throw signInNeeded('Sign in first');
+    const [found] = await findAccess(db, { hash: hashToken(token) });
     if (!found) throw signInNeeded();
 
     const { active, mustChangePassword, endedAt, expiresAt, ...actor } = found;

@@ -1,6 +1,7 @@
 import { forbidden, invalid, notFound } from '../../../../domain/errors.js';
 import { isAmong, locked } from '../../infra/database/dialect.js';
 import { numbersByKey } from '../../infra/database/numbersByKey.js';
+import { precompiled } from '../../infra/database/precompiled.js';
 
 /** The actor's conversations, each joined to their own member row. */
 export const selectMemberships = (db, actor) =>
@@ -19,8 +20,7 @@ export async function requireMembership(db, actor, conversationId) {
     return membership;
 }
 
-/** Whatever takes a stream number or changes the members holds this lock, taken in order of id. */
-export const lockConversations = (tx, ids) =>
+const lockInOrder = precompiled((tx, { ids }) =>
     locked(
         tx,
         tx
@@ -28,7 +28,11 @@ export const lockConversations = (tx, ids) =>
             .selectAll()
             .where(isAmong(tx, 'id', ids))
             .orderBy('id'),
-    ).execute();
+    ),
+);
+
+/** Whatever takes a stream number or changes the members holds this lock, taken in order of id. */
+export const lockConversations = (tx, ids) => lockInOrder(tx, { ids });
 
 export async function lockMembership(tx, actor, conversationId) {
     await lockConversations(tx, [conversationId]);

@@ -1,12 +1,21 @@
+import { precompiled } from '../../infra/database/precompiled.js';
 import { userRoom } from '../../infra/realtime.js';
 import { selectMembers } from './access.js';
 import { toMessage } from './messages.js';
 
+const findMembers = precompiled((db, { conversationIds }) =>
+    selectMembers(db, conversationIds).select([
+        'conversationId',
+        'userId',
+        'isAdmin',
+        'visibleAfterSeq',
+        'active',
+    ]),
+);
+
 /** The members of each conversation as the database has them now: `{byId, active, rooms}`. */
 export async function readAudiences(db, conversationIds) {
-    const rows = await selectMembers(db, conversationIds)
-        .select(['conversationId', 'userId', 'isAdmin', 'visibleAfterSeq', 'active'])
-        .execute();
+    const rows = await findMembers(db, { conversationIds });
     const audiences = new Map(
         conversationIds.map((id) => [id, { byId: new Map(), active: [], rooms: [] }]),
     );

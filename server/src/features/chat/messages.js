@@ -31,9 +31,10 @@ export const toMessage = (row, { quoted, confirmedIds = [] } = {}) => ({
     event: row.event,
 });
 
-export async function findQuoted(query, db, ids) {
+/** `select()` starts the query, and is called only if there is something to find. */
+export async function findQuoted(select, db, ids) {
     if (!ids.length) return new Map();
-    const rows = await query
+    const rows = await select()
         .select(['id', 'messages.conversationId', 'seq', 'senderId', 'kind', 'body', 'deletedAt'])
         .where(isAmong(db, 'id', ids))
         .execute();
@@ -57,7 +58,7 @@ export async function findConfirmedIds(db, rows) {
 
 /** Rows that the actor may see, as messages. A quote from before they joined is left out. */
 export async function presentMessages(db, actor, rows) {
-    const quoted = await findQuoted(selectVisibleMessages(db, actor), db, repliedToIds(rows));
+    const quoted = await findQuoted(() => selectVisibleMessages(db, actor), db, repliedToIds(rows));
     const confirmed = await findConfirmedIds(db, rows);
     return rows.map((row) =>
         toMessage(row, { quoted: quoted.get(row.replyToId), confirmedIds: confirmed.get(row.id) }),

@@ -1,12 +1,23 @@
 import { isWritten } from '../../../../domain/chat.js';
+import { insertRows } from '../../infra/database/insertRows.js';
 import { numbersByKey } from '../../infra/database/numbersByKey.js';
+import { precompiled } from '../../infra/database/precompiled.js';
 import { afterCommit } from '../../infra/database/transaction.js';
 import { newId, now } from '../../infra/ids.js';
 import { lockConversations } from './access.js';
 import { emitMessage, readAudiences } from './audience.js';
-import { addToBacklog } from './followers.js';
 
-const asJson = (value) => value && JSON.stringify(value);
+const advanceHeads = precompiled((tx, { heads, sentAt }) =>
+    tx
+        .updateTable('conversations')
+        .from(numbersByKey(tx, heads, 'heads'))
+        .set(({ ref }) => ({
+            head: ref('heads.value'),
+            lastSeq: ref('heads.value'),
+            lastMessageAt: sentAt,
+        }))
+        .whereRef('conversations.id', '=', 'heads.key'),
+);
 
 /** Locks conversations for posting: a map from each id to its row, with its `audience`. */
 export async function openForPosting(tx, ids) {
@@ -16,8 +27,8 @@ export async function openForPosting(tx, ids) {
 }
 
 /**
- * Stores drafts in conversations that `openForPosting` gave, with one statement for all, and tells
- * the members once they are on disk. A draft's `quoted` is the row that it replies to.
+ * Stores drafts in conversations that `openForPosting` gave, all at once, and tells the
+ * members once they are on disk. A draft's `quoted` is the row that it replies to.
  */
 export async function appendMessages(context, tx, conversations, drafts) {
     if (!drafts.length) return [];
@@ -40,28 +51,10 @@ export async function appendMessages(context, tx, conversations, drafts) {
         asksConfirmation: draft.asksConfirmation ?? false,
         sentAt,
     }));
-    const stored = rows.map((row) => ({
-        ...row,
-        attachment: asJson(row.attachment),
-        mentions: asJson(row.mentions),
-        event: asJson(row.event),
-    }));
-    await tx.insertInto('messages').values(stored).execute();
-    await tx
-        .updateTable('conversations')
-        .from(numbersByKey(tx, heads, 'heads'))
-        .set(({ ref }) => ({
-            head: ref('heads.value'),
-            lastSeq: ref('heads.value'),
-            lastMessageAt: sentAt,
-        }))
-        .whereRef('conversations.id', '=', 'heads.key')
-        .execute();
-    await addToBacklog(
-        context,
-        tx,
-        rows.filter(isWritten).map(({ id }) => id),
-    );
+    await insertRows(tx, 'messages', rows);
+    await advanceHeads(tx, { heads, sentAt });
+    const writtenIds = rows.filter(isWritten).map(({ id }) => id);
+    await context.messageBacklog.add(tx, 'sent', writtenIds);
 
     afterCommit(tx, () =>
         rows.forEach((row, index) => {

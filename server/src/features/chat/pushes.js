@@ -1,6 +1,14 @@
 import { EVERYONE } from '../../../../domain/chatText.js';
+import { precompiled } from '../../infra/database/precompiled.js';
 import { queuePushes } from '../push/queue.js';
 import { selectMembers } from './access.js';
+
+const findActiveMembers = precompiled((tx, { ids }) =>
+    selectMembers(tx, ids)
+        .innerJoin('conversations', 'conversations.id', 'conversationId')
+        .select(['conversationId', 'userId', 'readSeq', 'muted', 'isGroup'])
+        .where('active', '=', true),
+);
 
 /** One push for each conversation, to the members for whom any of these messages is still unread. */
 export async function pushMessages(context, tx, rows) {
@@ -15,11 +23,7 @@ export async function pushMessages(context, tx, rows) {
     }
     if (!arrivals.size) return;
 
-    const members = await selectMembers(tx, [...arrivals.keys()])
-        .innerJoin('conversations', 'conversations.id', 'conversationId')
-        .select(['conversationId', 'userId', 'readSeq', 'muted', 'isGroup'])
-        .where('active', '=', true)
-        .execute();
+    const members = await findActiveMembers(tx, { ids: [...arrivals.keys()] });
     for (const { conversationId, userId, readSeq, muted, isGroup } of members) {
         const { all, mentioning, due, addressed } = arrivals.get(conversationId);
         const isNews = ({ seq, senderId }) => seq > readSeq && senderId !== userId;

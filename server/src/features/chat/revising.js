@@ -13,7 +13,6 @@ import { now } from '../../infra/ids.js';
 import { writeOnce } from '../sync/queuedWrites.js';
 import { lockMessage } from './access.js';
 import { emitMessage, readAudience, roomsSeeing } from './audience.js';
-import { addToBacklog } from './followers.js';
 import { getMessage } from './history.js';
 import { mentionFinder } from './mentions.js';
 import { findConfirmedIds, findQuoted, repliedToIds } from './messages.js';
@@ -48,7 +47,7 @@ async function storeRevision(tx, row, changes) {
 async function revise(context, tx, row, changes) {
     const revised = await storeRevision(tx, row, changes);
     const audience = await readAudience(tx, row.conversationId);
-    const quoted = await findQuoted(tx.selectFrom('messages'), tx, repliedToIds([revised]));
+    const quoted = await findQuoted(() => tx.selectFrom('messages'), tx, repliedToIds([revised]));
     const confirmed = await findConfirmedIds(tx, [revised]);
     const extras = { quoted: quoted.get(revised.replyToId), confirmedIds: confirmed.get(row.id) };
     afterCommit(tx, () => emitMessage(context, audience, 'message:changed', revised, extras));
@@ -66,7 +65,7 @@ async function replaceWording(context, tx, row, changes) {
     await tx.deleteFrom('confirmations').where('messageId', '=', row.id).execute();
     await revise(context, tx, row, changes);
     await context.hooks.run('message:withdrawn', tx, [row.id]);
-    await addToBacklog(context, tx, [row.id], { areChanges: true });
+    await context.messageBacklog.add(tx, 'revised', [row.id]);
 }
 
 export const editMessage = (context, actor, id, input) =>
@@ -74,7 +73,7 @@ export const editMessage = (context, actor, id, input) =>
         if (row.deletedAt) throw conflict('This message was deleted', 'MESSAGE_DELETED');
         if (!canEdit(row, actor.id)) throw forbidden('You can edit only what you wrote');
         requireMayPost(membership, await readAudience(tx, row.conversationId), actor);
-        const body = input.body.toWellFormed();
+        const { body } = input;
         if (!body && row.kind === 'text') throw invalid(EMPTY_MESSAGE, 'body');
         if (body === row.body) return;
 

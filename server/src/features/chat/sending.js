@@ -2,6 +2,7 @@ import { whyCannotPost } from '../../../../domain/chat.js';
 import { forbidden, notFound, Refusal } from '../../../../domain/errors.js';
 import { createBatcher } from '../../infra/batcher.js';
 import { isAmong } from '../../infra/database/dialect.js';
+import { precompiled } from '../../infra/database/precompiled.js';
 import { inTransaction } from '../../infra/database/transaction.js';
 import { attach } from './attachments.js';
 import { standingOf } from './audience.js';
@@ -14,13 +15,16 @@ const MAX_BATCH = 250;
 
 const keyOf = (senderId, clientKey) => `${senderId} ${clientKey}`;
 
-async function findEarlierSends(tx, sends) {
-    const keys = sends.map(({ idempotencyKey }) => idempotencyKey).filter(Boolean);
-    const rows = await tx
+const findByKeys = precompiled((tx, { keys }) =>
+    tx
         .selectFrom('messages')
         .select(['id', 'senderId', 'clientKey'])
-        .where(isAmong(tx, 'clientKey', keys))
-        .execute();
+        .where(isAmong(tx, 'clientKey', keys)),
+);
+
+async function findEarlierSends(tx, sends) {
+    const keys = sends.map(({ idempotencyKey }) => idempotencyKey).filter(Boolean);
+    const rows = await findByKeys(tx, { keys });
     return new Map(rows.map((row) => [keyOf(row.senderId, row.clientKey), row]));
 }
 
@@ -44,8 +48,7 @@ function draftOf(send, conversation, quotable, mentionsIn) {
         senderId: send.actor.id,
         clientKey: send.idempotencyKey,
         kind: send.kind,
-        // As the database would store it, so that the live event says the same as history.
-        body: send.body.toWellFormed(),
+        body: send.body,
         mentions: send.forwarded ? null : mentionsIn(conversation, send.body),
         forwarded: send.forwarded,
         asksConfirmation: send.asksConfirmation,
@@ -58,7 +61,7 @@ async function storeBatch(context, tx, sends) {
     const ids = [...new Set(sends.map(({ conversationId }) => conversationId))];
     const conversations = await openForPosting(tx, ids);
     const known = await findEarlierSends(tx, sends);
-    const quotable = await findQuoted(tx.selectFrom('messages'), tx, repliedToIds(sends));
+    const quotable = await findQuoted(() => tx.selectFrom('messages'), tx, repliedToIds(sends));
     const mentionsIn = await mentionFinder(tx, sends);
 
     const drafts = [];

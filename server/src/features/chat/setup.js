@@ -1,7 +1,7 @@
 import { gatherWrites } from '../../infra/gatherWrites.js';
 import { addSyncSource } from '../sync/pull.js';
 import { setUpAttachments } from './attachments.js';
-import { followMessages } from './followers.js';
+import { createBacklog } from './backlog.js';
 import { keepAdminsAfterAccountChange } from './members.js';
 import { setUpPresence } from './presence.js';
 import { chatPosition, pullConversations } from './pull.js';
@@ -13,7 +13,8 @@ export function setup(context) {
     addSyncSource(context, 'chat', chatPosition, (actor, from) =>
         pullConversations(context, actor, from),
     );
-    followMessages(context, 'push', (tx, rows) => pushMessages(context, tx, rows));
+    context.messageBacklog = createBacklog(context);
+    context.hooks.add('messages:sent', (tx, rows) => pushMessages(context, tx, rows));
     context.hooks.add('account:changed', (tx, change) =>
         keepAdminsAfterAccountChange(context, tx, change),
     );

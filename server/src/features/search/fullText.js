@@ -1,8 +1,10 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { inChunks, isAmong, isPostgres } from '../../infra/database/dialect.js';
+import { isAmong, isPostgres } from '../../infra/database/dialect.js';
 
 const MAX_BATCH = 1000;
+// Each write pays for this much merging: more than it will ever cause, so that merges keep up.
+const CHARACTERS_PER_MERGED_PAGE = 300;
 // FTS5 reads forwards much faster than backwards, so its rows are numbered down from here.
 const LAST_ROW = sql.lit(2 ** 35 - 1);
 
@@ -32,25 +34,25 @@ export const scopeToken = (id, kind = '') => `#${id.replace(/\W/g, '').slice(-12
 export function fullTextIndex(table) {
     const wordsTable = `${table}Words`;
 
-    async function putInPostgres(tx, entries) {
-        const vectorOf = (words) => sql`array_to_tsvector(string_to_array(${words}, ' '))`;
-        await tx
-            .insertInto(table)
-            .values(entries.map(({ id, words }) => ({ id, words: vectorOf(words) })))
-            .onConflict((conflict) =>
-                conflict.column('id').doUpdateSet((eb) => ({ words: eb.ref('excluded.words') })),
-            )
-            .execute();
-    }
+    const putInPostgres = (tx, entries) =>
+        sql`insert into ${sql.id(table)} (id, words)
+            select id, array_to_tsvector(string_to_array(words, ' '))
+            from json_to_recordset(${JSON.stringify(entries)}) as given (id text, words text)
+            on conflict (id) do update set words = excluded.words`.execute(tx);
 
     async function putInSqlite(tx, entries) {
-        const given = sql`json_each(${JSON.stringify(entries)}) as given`;
-        await sql`insert or ignore into ${sql.id(table)} (id)
-            select value ->> 'id' from ${given}`.execute(tx);
-        await sql`insert or replace into ${sql.id(wordsTable)} (rowid, words)
-            select ${LAST_ROW} - entry.key, given.value ->> 'words' from ${given}
-            cross join ${sql.id(table)} as entry on entry.id = given.value ->> 'id'
+        const wordsById = Object.fromEntries(entries.map(({ id, words }) => [id, words]));
+        const given = sql`json_each(${JSON.stringify(wordsById)}) as given`;
+        const index = sql.id(wordsTable);
+        await sql`insert or ignore into ${sql.id(table)} (id) select key from ${given}`.execute(tx);
+        await sql`insert or replace into ${index} (rowid, words)
+            select ${LAST_ROW} - entry.key, given.value from ${given}
+            cross join ${sql.id(table)} as entry on entry.id = given.key
             order by entry.key desc`.execute(tx);
+
+        const characters = entries.reduce((sum, { words }) => sum + words.length, 0);
+        const pages = Math.ceil(characters / CHARACTERS_PER_MERGED_PAGE);
+        await sql`insert into ${index} (${index}, rank) values ('merge', ${pages})`.execute(tx);
     }
 
     async function candidates(db, expression, before, limit) {
@@ -69,8 +71,7 @@ export function fullTextIndex(table) {
     return {
         /** Adds or replaces `{id, words}` entries. A replaced one keeps its place in the order. */
         async put(tx, entries) {
-            const write = isPostgres(tx) ? putInPostgres : putInSqlite;
-            for (const chunk of inChunks(entries)) await write(tx, chunk);
+            if (entries.length) await (isPostgres(tx) ? putInPostgres : putInSqlite)(tx, entries);
         },
 
         async remove(tx, ids) {

@@ -1,5 +1,4 @@
 import { inTransaction } from '../../infra/database/transaction.js';
-import { followMessages } from '../chat/followers.js';
 import { indexFiles, unindexFiles } from './files.js';
 import { indexMessages } from './messages.js';
 
@@ -28,7 +27,7 @@ const SOURCES = {
 export function setup(context) {
     const { db, hooks, jobs } = context;
 
-    followMessages(context, 'search', indexMessages, { withChanges: true });
+    for (const change of ['messages:sent', 'messages:revised']) hooks.add(change, indexMessages);
 
     for (const change of ['file:versionAdded', 'file:renamed', 'file:textChanged']) {
         hooks.add(change, (tx, { id }) => indexFiles(tx, [id]));

@@ -12,7 +12,7 @@ export const locked = (db, query) => (isPostgres(db) ? query.forUpdate() : query
 export const isAmong = (db, column, values) =>
     isPostgres(db)
         ? sql`${sql.ref(column)} = any(${values})`
-        : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`;
+        : sql`${sql.ref(column)} in (select value from json_each(${values}))`;
 
 export const isUniqueViolation = ({ code }) =>
     ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(code);

@@ -7,6 +7,5 @@ import { isPostgres } from './dialect.js';
  */
 export function numbersByKey(db, numbers, alias) {
     const entries = isPostgres(db) ? sql`json_each_text` : sql`json_each`;
-    const json = JSON.stringify(numbers);
-    return sql`(select key, cast(value as bigint) as value from ${entries}(${json}))`.as(alias);
+    return sql`(select key, cast(value as bigint) as value from ${entries}(${numbers}))`.as(alias);
 }

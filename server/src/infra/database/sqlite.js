@@ -4,26 +4,35 @@ import { LRUCache } from 'lru-cache';
 
 const DECODERS = { boolean: Boolean, json: JSON.parse };
 
-const encode = (values) => values.map((value) => (typeof value === 'boolean' ? +value : value));
+function encodeValue(value) {
+    if (typeof value === 'boolean') return Number(value);
+    return value && typeof value === 'object' ? JSON.stringify(value) : value;
+}
+
+const encode = (values) => values.map(encodeValue);
 
 /** A statement that takes and gives booleans and JSON as PostgreSQL's driver does. */
 function portableStatement(statement) {
     if (!statement.reader) return { reader: false, run: (values) => statement.run(encode(values)) };
 
-    const decoders = statement
-        .columns()
-        .map(({ name, type }) => [name, DECODERS[type?.toLowerCase()]])
-        .filter(([, decode]) => decode);
-    function decodeRow(row) {
-        for (const [name, decode] of decoders)
-            if (row[name] !== null) row[name] = decode(row[name]);
+    // Making rows here, from arrays, takes half the time that the addon takes to make objects.
+    const columns = statement.raw().columns();
+    const names = columns.map(({ name }) => name);
+    const decoders = columns.map(({ type }) => DECODERS[type?.toLowerCase()]);
+    const blank = Object.fromEntries(names.map((name) => [name, null]));
+    function toRow(values) {
+        const row = { ...blank };
+        values.forEach((value, index) => {
+            const decode = value !== null && decoders[index];
+            row[names[index]] = decode ? decode(value) : value;
+        });
         return row;
     }
     return {
         reader: true,
-        all: (values) => statement.all(encode(values)).map(decodeRow),
+        all: (values) => statement.all(encode(values)).map(toRow),
         *iterate(values) {
-            for (const row of statement.iterate(encode(values))) yield decodeRow(row);
+            for (const row of statement.iterate(encode(values))) yield toRow(row);
         },
     };
 }
@@ -47,6 +56,8 @@ export function sqliteDialect(file) {
     sqlite.pragma('synchronous = FULL');
     sqlite.pragma('foreign_keys = ON');
     sqlite.pragma('cache_size = -65536');
+    // The same few pages fill the log, so a checkpoint costs little more for being ten times rarer.
+    sqlite.pragma('wal_autocheckpoint = 10000');
     // The journal of a statement that inserts many rows would otherwise spill to a file.
     sqlite.pragma('temp_store = MEMORY');
 

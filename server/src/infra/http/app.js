@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import Fastify, { LogController } from 'fastify';
+import helmet from 'helmet';
 import { parseInput, Refusal } from '../../../../domain/errors.js';
 import { MAX_JSON_BYTES } from '../../../../domain/limits.js';
 import { toRefusal } from '../refusals.js';
@@ -58,6 +58,8 @@ export async function createHttpApp(context, identify) {
 
     app.decorate('routeTable', []);
     app.addHook('onRoute', (route) => void app.routeTable.push(route));
+    const secure = helmet({ contentSecurityPolicy: CONTENT_POLICY });
+    app.addHook('onRequest', (request, reply, next) => secure(request.raw, reply.raw, next));
     app.decorateRequest('actor', null);
     app.addHook('onRequest', async (request, reply) => {
         const { config } = request.routeOptions;
@@ -72,7 +74,6 @@ export async function createHttpApp(context, identify) {
         request.log.debug({ ...entry, userId: request.actor?.id }, 'request');
     });
 
-    await app.register(helmet, { contentSecurityPolicy: CONTENT_POLICY });
     await serveOpenApi(app);
     app.register(serveBrowserApp);
     return app;
