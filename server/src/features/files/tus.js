@@ -45,15 +45,16 @@ class PartStore extends DataStore {
         return new Upload({ id, size: upload.sizeBytes, offset: upload.receivedBytes });
     }
 
-    /** Stores one part while the next arrives. */
+    /** Stores two parts at a time while the next arrives. */
     async write(stream, id, start) {
-        let storing = Promise.resolve(start);
+        let [earlier, latest] = [start, start];
         for await (const part of inParts(stream)) {
-            storing = appendPart(this.context, id, await storing, part);
+            await earlier;
+            [earlier, latest] = [latest, appendPart(this.context, id, latest, part)];
             // A failure is raised where it is next awaited.
-            storing.catch(() => {});
+            latest.catch(() => {});
         }
-        return storing;
+        return latest;
     }
 
     remove(id) {

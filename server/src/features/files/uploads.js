@@ -6,7 +6,6 @@ import {
     UPLOAD_USED,
 } from '../../../../domain/files.js';
 import { MAX_UPLOAD_BYTES } from '../../../../domain/limits.js';
-import { inChunks } from '../../infra/database/dialect.js';
 import { inTransaction } from '../../infra/database/transaction.js';
 import { newId, now } from '../../infra/ids.js';
 import { MAX_BYTES_PAST_QUOTA, requireFreeDisk, requireRoom } from './quota.js';
@@ -50,13 +49,17 @@ export async function openUpload(context, actor, id, sizeBytes) {
         .execute();
 }
 
-/** Stores the bytes that follow `start`, and returns the new offset. */
-export async function appendPart({ blobs, db, settings }, uploadId, start, bytes) {
-    const end = start + bytes.length;
+/** Stores the bytes that follow the offset that `previous` resolves to, and returns the new offset. */
+export async function appendPart({ blobs, db, settings }, uploadId, previous, bytes) {
     await requireFreeDisk(settings, bytes.length);
     const key = `${uploadId}.${newId()}`;
     await blobs.parts.put(key, [bytes]);
 
+    const start = await Promise.resolve(previous).catch(async (error) => {
+        await blobs.parts.remove(key);
+        throw error;
+    });
+    const end = start + bytes.length;
     const isNext = await inTransaction(db, async (tx) => {
         const moved = await tx
             .updateTable('uploads')
@@ -72,8 +75,12 @@ export async function appendPart({ blobs, db, settings }, uploadId, start, bytes
     throw conflict('Another request has continued this upload. Ask for its offset.');
 }
 
+async function removeParts(blobs, parts) {
+    for (const { key } of parts) await blobs.parts.remove(key);
+}
+
 /** Changes the upload's row with `change(tx)` and drops its parts. */
-async function dropParts({ blobs, db }, uploadId, change) {
+async function dropParts({ blobs, db, log }, uploadId, change) {
     const parts = await inTransaction(db, async (tx) => {
         // Written first to lock the row, so that no part is added meanwhile.
         await tx
@@ -89,9 +96,8 @@ async function dropParts({ blobs, db }, uploadId, change) {
         await change(tx).where('id', '=', uploadId).execute();
         return dropped;
     });
-    for (const some of inChunks(parts, 16)) {
-        await Promise.all(some.map(({ key }) => blobs.parts.remove(key)));
-    }
+    // Nobody waits for this, and the sweep takes what it misses.
+    removeParts(blobs, parts).catch((err) => log.warn({ err }, 'could not remove upload parts'));
 }
 
 export const discardUpload = (context, id) =>

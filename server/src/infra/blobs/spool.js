@@ -5,8 +5,26 @@ import { pipeline } from 'node:stream/promises';
 
 export const BUFFER_BYTES = 1024 * 1024;
 const ABANDONED_AFTER_MS = 24 * 3_600_000;
+const FLUSH_EVERY_BYTES = 8 * BUFFER_BYTES;
 
 const spoolFolder = ({ DATA_DIR }) => path.join(DATA_DIR, 'tmp');
+
+/** Has the disk work while later chunks arrive, so that the last flush finds little left to do. */
+async function* flushingTo(handle, chunks) {
+    let flushing;
+    let unflushed = 0;
+    for await (const chunk of chunks) {
+        if (unflushed >= FLUSH_EVERY_BYTES) {
+            await flushing;
+            // A failure is raised where it is next awaited.
+            (flushing = handle.datasync()).catch(() => {});
+            unflushed = 0;
+        }
+        unflushed += chunk.length;
+        yield chunk;
+    }
+    await flushing;
+}
 
 /** Writes chunks to a temporary file, lets `use(file)` move or send it, and leaves nothing. */
 export async function withSpooled(settings, chunks, use) {
@@ -14,7 +32,8 @@ export async function withSpooled(settings, chunks, use) {
     await mkdir(path.dirname(file), { recursive: true });
     try {
         const handle = await open(file, 'wx', 0o600);
-        await pipeline(chunks, handle.createWriteStream({ highWaterMark: 4 * BUFFER_BYTES }));
+        const toFile = handle.createWriteStream({ highWaterMark: 4 * BUFFER_BYTES });
+        await pipeline(flushingTo(handle, chunks), toFile);
         return await use(file);
     } finally {
         await rm(file, { force: true });
