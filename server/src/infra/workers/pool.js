@@ -1,4 +1,5 @@
 import { fork } from 'node:child_process';
+import { constants, getPriority, setPriority } from 'node:os';
 
 const IDLE_MS = 30_000;
 
@@ -41,6 +42,12 @@ export function createWorkerPool({ size, timeLimitMs, memoryLimitMb }) {
             env: {},
             stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
         });
+        // So that chat does not wait for a core while files are being read.
+        if (child.pid)
+            setPriority(
+                child.pid,
+                Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL),
+            );
         children.add(child);
         return child.on('exit', () => retire(child)).on('error', () => retire(child));
     }
