@@ -68,6 +68,17 @@ test('identical bytes are stored once, and count in full for each who adds them'
     );
 });
 
+test('totals count every version, and what is in a trashed folder as trash', async () => {
+    const [owner] = await (await server.company()).staff('Ann');
+    const folder = await owner.post('/folders', { name: 'Old' });
+    const { id } = await owner.addFile('a.bin', 'one', { folderId: folder.id });
+    const uploadId = await owner.upload('three');
+    await owner.post(`/files/${id}/versions`, { uploadId, baseVersion: 1 });
+    await owner.addFile('b.bin', 'xy');
+    await owner.delete(`/folders/${folder.id}`);
+    assert.deepEqual(await owner.get('/storage'), { ownBytes: 10, trashBytes: 8 });
+});
+
 test('the quota refuses early, holds against racing uploads and copies, and frees again', async () => {
     const { admin } = await server.company();
     const ids = [

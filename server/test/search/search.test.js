@@ -136,6 +136,32 @@ test('files: names come first, and filters, grants, versions and the trash all a
     await mai.delete(`/files/${sheet.id}/permanent`);
 });
 
+test("a newcomer's search passes over hidden history, and misses nothing on either side", async () => {
+    const [elsewhere, group] = [await createGroup(mai, [tom]), await createGroup(mai, [tom])];
+    const route = `/conversations/${group.id}/members`;
+    const oldest = await say(mai, elsewhere, 'puffin');
+    await mai.delete(`${route}/${tom.id}`);
+    await sayMany(mai, group, numbered(200, 'puffin'));
+    await mai.post(route, { userIds: [tom.id] });
+    const sent = (await sayMany(mai, group, numbered(6, 'puffin'))).reverse();
+    await finds([...sent, oldest], tom, 'message', 'puffin', { limit: 10 });
+});
+
+test('a file is found in the folder that it was moved to, and when shared alone', async () => {
+    const folder = await mai.post('/folders', { name: 'Common' });
+    const [moved, alone] = [
+        await mai.addFile('gannet.bin', 'x'),
+        await mai.addFile('tern.bin', 'x'),
+    ];
+    const share = { role: 'viewer', userId: tom.id };
+    await mai.post(`/folders/${folder.id}/grants`, share);
+    await mai.post(`/files/${alone.id}/grants`, share);
+    await finds([alone], tom, 'file', 'tern');
+    await eventually(async () => (await mai.get(`/files/${moved.id}`)).processing !== 'pending');
+    await mai.patch(`/files/${moved.id}`, { folderId: folder.id });
+    await finds([moved], tom, 'file', 'gannet');
+});
+
 test('a copied database rebuilds its index', async () => {
     const message = await say(mai, await createGroup(mai, [tom]), 'heron');
     const file = await mai.addFile('bird.txt', 'heron');

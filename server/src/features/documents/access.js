@@ -29,15 +29,16 @@ const isHeld = (actor) => sql`"grants"."grantee" in (
     union all select 'admins:' || "conversationId" from "conversationMembers"
         where "userId" = ${actor.id} and "isAdmin")`;
 
-/** A subquery of the items on which the actor holds a grant of this role or a stronger one. */
-export function grantedItems(db, actor, role = 'viewer') {
+function selectGrants(db, role) {
     const enough = ROLES.filter((held) => hasRole(held, role));
     return db
         .selectFrom('grants')
         .select('grants.itemId')
-        .where(isHeld(actor))
         .$if(role !== 'viewer', (query) => query.where('grants.role', 'in', enough));
 }
+
+/** A subquery of the items on which the actor holds a grant. */
+export const grantedItems = (db, actor) => selectGrants(db, 'viewer').where(isHeld(actor));
 
 /** A subquery of the folders at or below `tops`, which is a subquery or a list of ids. */
 export const foldersUnder = (db, tops) =>
@@ -46,25 +47,31 @@ export const foldersUnder = (db, tops) =>
         .select('folderAncestors.folderId')
         .where('folderAncestors.ancestorId', 'in', tops);
 
+const foldersAbove = sql`select "ancestorId" from "folderAncestors"
+    where "folderId" = "documents"."parentId"`;
+
+// Starts from the item's few grants. Without the coalesce, both databases start from the actor's.
+const holdsAnyOf = (db, actor, role, items) =>
+    sql`exists ${selectGrants(db, role)
+        .where('grants.itemId', 'in', sql`(${items})`)
+        .where(sql`coalesce(${isHeld(actor)}, false)`)}`;
+
 /** The rule as a condition on a row of `documents`, whether or not it is in the trash. */
-export function isGranted(db, actor, role, alias = 'documents') {
-    const granted = grantedItems(db, actor, role);
-    // Tested row by row: as index lookups, these would gather all that the actor can see first.
-    return sql`coalesce(${sql.ref(`${alias}.id`)} in ${granted}
-        or ${sql.ref(`${alias}.parentId`)} in ${foldersUnder(db, granted)}, false)`;
-}
+export const isGranted = (db, actor, role) =>
+    holdsAnyOf(db, actor, role, sql`select "documents"."id" union all ${foldersAbove}`);
+
+export const isInGrantedFolder = (db, actor) => holdsAnyOf(db, actor, 'viewer', foldersAbove);
 
 /** A row of `documents` that is not in the trash, by itself or with a folder above it. */
-export const isLive = (alias = 'documents') => sql`(not ${sql.ref(`${alias}.inTrash`)}
+export const isLive = () => sql`(not "documents"."inTrash"
     and not exists (select 1 from "documents" as "parent"
-        where "parent"."id" = ${sql.ref(`${alias}.parentId`)} and "parent"."inTrash"))`;
+        where "parent"."id" = "documents"."parentId" and "parent"."inTrash"))`;
 
 /** What the actor may list, open and find, as a condition on a row of `documents`. */
-export const isReadable = (db, actor, alias = 'documents') =>
-    sql`(${isLive(alias)} and ${isGranted(db, actor, 'viewer', alias)})`;
+export const isReadable = (db, actor) => sql`(${isLive()} and ${isGranted(db, actor, 'viewer')})`;
 
-export const isInside = (db, folderId, alias = 'documents') =>
-    sql`${sql.ref(`${alias}.parentId`)} in ${foldersUnder(db, [folderId])}`;
+export const isInside = (db, folderId) =>
+    sql`"documents"."parentId" in ${foldersUnder(db, [folderId])}`;
 
 export const strongestRole = (roles) => ROLES.findLast((role) => roles.includes(role));
 

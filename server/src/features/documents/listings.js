@@ -1,10 +1,16 @@
-import { sql } from 'kysely';
 import { COMPANY_TOP } from '../../../../domain/documents.js';
 import { invalid } from '../../../../domain/errors.js';
 import { selectPage } from '../../infra/database/paging.js';
 import { now } from '../../infra/ids.js';
 import { findFiles } from '../files/access.js';
-import { foldersUnder, grantedItems, isGranted, isInside, isLive, isReadable } from './access.js';
+import {
+    grantedItems,
+    isGranted,
+    isInGrantedFolder,
+    isInside,
+    isLive,
+    isReadable,
+} from './access.js';
 import { announceToPeople } from './announce.js';
 import { findNamesakes, settleName } from './names.js';
 import { companyAnchor, findAnchored, homeAnchor, requireDestination } from './places.js';
@@ -27,11 +33,10 @@ const PLACES = {
     // What was shared with the actor and is reached through no other place or shared folder.
     async shared(db, actor) {
         const companyTop = await findAnchored(db, companyAnchor(actor.companyId));
-        const parentId = sql`coalesce("parentId", 'none')`;
         return among(db, grantedItems(db, actor))
             .where('documents.id', 'not in', fixedItems(db, actor))
-            .where(parentId, 'not in', foldersUnder(db, grantedItems(db, actor)))
-            .where(parentId, '!=', companyTop ?? '')
+            .where((eb) => eb.not(isInGrantedFolder(db, actor)))
+            .where('parentId', 'is distinct from', companyTop ?? '')
             .where(isLive());
     },
     starred(db, actor) {

@@ -88,6 +88,7 @@ export async function previewMove({ db }, actor, kind, id, folderId) {
 async function carryOut(context, tx, actor, item, { target, dropped, added }, name) {
     await announce(context, tx, item, { access: true });
     await reparent(tx, item, target, name);
+    if (item.kind === 'file') await context.hooks.run('file:moved', tx, item);
     const droppedIds = dropped.map(({ id }) => id);
     await tx
         .deleteFrom('grants')

@@ -34,6 +34,7 @@ export async function insertItems(tx, { id: createdById, companyId }, line, item
         anchor,
         importKey,
         sizeBytes: content?.sizeBytes ?? 0,
+        storedBytes: content?.sizeBytes ?? 0,
         createdById,
         createdAt: now(),
         updatedAt: now(),

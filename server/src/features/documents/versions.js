@@ -16,7 +16,11 @@ export async function addVersion(context, tx, actor, id, content, restoredFrom) 
     await context.hooks.run('document:replacing', tx, id);
     const row = await insertVersion(context, tx, actor, id, content, { restoredFrom });
     const { version, sizeBytes, updatedAt } = row;
-    await tx.updateTable('documents').set({ sizeBytes, updatedAt }).where('id', '=', id).execute();
+    await tx
+        .updateTable('documents')
+        .set((eb) => ({ sizeBytes, updatedAt, storedBytes: eb('storedBytes', '+', sizeBytes) }))
+        .where('id', '=', id)
+        .execute();
     const action = restoredFrom ? 'versionRestored' : 'versionAdded';
     await logActivity(tx, actor, action, id, { version, details: { from: restoredFrom } });
     await markRecent(tx, actor, id);

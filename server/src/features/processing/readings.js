@@ -1,6 +1,7 @@
 import { Refusal } from '../../../../domain/errors.js';
-import { inChunks, isAmong, locked } from '../../infra/database/dialect.js';
+import { inChunks, isAmong } from '../../infra/database/dialect.js';
 import { getFileVersion } from '../files/access.js';
+import { lockFiles } from '../files/store.js';
 
 export const selectReading = (db, fileId, version) =>
     db
@@ -10,13 +11,7 @@ export const selectReading = (db, fileId, version) =>
         .where((eb) => eb.and({ fileId, version }));
 
 /** False if the file was deleted for good while a worker had it. */
-export const lockFile = async (tx, id) =>
-    Boolean(
-        await locked(
-            tx,
-            tx.selectFrom('files').select('id').where('id', '=', id),
-        ).executeTakeFirst(),
-    );
+export const lockFile = async (tx, id) => (await lockFiles(tx, [id])).length > 0;
 
 export async function readText(db, readingId) {
     const passages = await db

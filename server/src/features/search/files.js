@@ -2,12 +2,15 @@ import { sql } from 'kysely';
 import { highlightRanges, makeSnippet, searchKindOf } from '../../../../domain/search.js';
 import { prefixesOf, tokensOf } from '../../../../domain/searchTokens.js';
 import { isAmong } from '../../infra/database/dialect.js';
-import { isInside, isReadable } from '../documents/access.js';
+import { foldersUnder, grantedItems, isInside, isReadable } from '../documents/access.js';
 import { findDocuments, requireDocument } from '../documents/records.js';
 import { fullTextIndex, scopeToken } from './fullText.js';
 import { pageOf } from './paging.js';
 
 const index = fullTextIndex('searchIndexFiles');
+
+// Whoever reaches more places than this is better served by one scope for the company.
+const MAX_SCOPES = 500;
 
 const inName = (token) => `_${token}`;
 
@@ -21,17 +24,18 @@ const selectCurrentReadings = (db, fileIds) =>
         )
         .where(isAmong(db, 'files.id', fileIds));
 
-/** Indexes documents by their present name and the words of their current version. */
+/** Indexes documents by their present name and folder, and the words of their current version. */
 export async function indexFiles(tx, fileIds) {
     const files = await selectCurrentReadings(tx, fileIds)
-        .select(['files.id', 'companyId', 'name', 'mime', 'words'])
-        .where('purpose', '=', 'document')
+        .innerJoin('documents', 'documents.id', 'files.id')
+        .select(['files.id', 'files.companyId', 'parentId', 'files.name', 'mime', 'words'])
         .orderBy('files.id')
         .execute();
     const entries = files.map((file) => {
         const name = tokensOf(file.name);
-        const scopes = [scopeToken(file.companyId), scopeToken(file.companyId, searchKindOf(file))];
-        const words = [...scopes, ...name, ...name.map(inName), file.words];
+        const scopes = [file.companyId, file.parentId, file.id].map((id) => scopeToken(id));
+        const ofKind = scopeToken(file.companyId, searchKindOf(file));
+        const words = [...scopes, ofKind, ...name, ...name.map(inName), file.words];
         return { id: file.id, words: words.filter(Boolean).join(' ') };
     });
     await index.put(tx, entries);
@@ -59,6 +63,18 @@ function toHit(file, passage, terms) {
     return { ...file, ...match, nameHighlights };
 }
 
+/** Tokens for the folders and single files that a search can reach, or null if they are many. */
+async function scopesInReach(db, actor, folderId) {
+    const granted = grantedItems(db, actor);
+    const places = folderId
+        ? foldersUnder(db, [folderId])
+        : foldersUnder(db, granted).unionAll(granted);
+    const rows = await places.limit(MAX_SCOPES + 1).execute();
+    return rows.length > MAX_SCOPES
+        ? null
+        : [...new Set(rows.map((row) => scopeToken(row.folderId)))];
+}
+
 /** Files whose name has every word come first, then those that need their content to match. */
 export async function searchFiles({ db }, actor, terms, query) {
     const { folderId, kind } = query;
@@ -73,7 +89,8 @@ export async function searchFiles({ db }, actor, terms, query) {
             .$if(Boolean(folderId), (select) => select.where(isInside(db, folderId)))
             .execute();
     const prefixes = prefixesOf(terms);
-    const scopes = [scopeToken(actor.companyId, kind)];
+    const inReach = await scopesInReach(db, actor, folderId);
+    const scopes = [[scopeToken(actor.companyId, kind)], inReach].filter(Boolean);
     const named = prefixes.map(inName);
     const searches = [{ prefixes: named }, { prefixes, unless: named }].map(
         (match) => (range) => index.find(db, { ...match, scopes }, { ...range, load }),

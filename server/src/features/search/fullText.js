@@ -20,10 +20,12 @@ const SYNTAX = {
     postgres: { exact: (t) => `'${t}'`, prefix: (t) => `'${t}':*`, and: '&', or: '|', not: '&!' },
 };
 
+/** Every one of `prefixes`, a token from each list in `scopes`, and not every one of `unless`. */
 function expressionOf(db, { prefixes, scopes, unless }) {
     const { exact, prefix, and, or, not } = isPostgres(db) ? SYNTAX.postgres : SYNTAX.sqlite;
     const all = (tokens) => `(${tokens.map(prefix).join(and)})`;
-    const wanted = `(${all(prefixes)}${and}(${scopes.map(exact).join(or)}))`;
+    const anyOf = (tokens) => `(${tokens.map(exact).join(or)})`;
+    const wanted = `(${[all(prefixes), ...scopes.map(anyOf)].join(and)})`;
     return unless ? `${wanted} ${not} ${all(unless)}` : wanted;
 }
 
@@ -85,14 +87,28 @@ export function fullTextIndex(table) {
             await tx.deleteFrom(table).where(isRemoved).execute();
         },
 
+        /** The key of the earliest entry among `ids`, a subquery, or null if none is indexed. */
+        async earliestKey(db, ids) {
+            const { key } = await db
+                .selectFrom(table)
+                // Of a bare min(), both databases would look for the first key that qualifies.
+                .select(sql`min(key + 0)`.as('key'))
+                .where('id', 'in', ids)
+                .executeTakeFirst();
+            return key;
+        },
+
         /**
          * Up to `count` of `{key, item}`, newest first. `load(ids)` applies the access rule, and
          * the search goes on past what it leaves out, so that hidden matches leave no trace.
+         * Before it does, `narrow(key)` may give fewer scopes for the entries before that key.
          */
-        async find(db, match, { before = Number.MAX_SAFE_INTEGER, count, load }) {
+        async find(db, match, { before = Number.MAX_SAFE_INTEGER, count, load, narrow }) {
             const found = [];
-            const expression = expressionOf(db, match);
+            let { scopes } = match;
             for (let size = count; ; size = Math.min(size * 4, MAX_BATCH)) {
+                if (scopes.some((tokens) => !tokens.length)) return found;
+                const expression = expressionOf(db, { ...match, scopes });
                 const batch = await candidates(db, expression, before, size);
                 const items = batch.length ? await load(batch.map(({ id }) => id)) : [];
                 const byId = new Map(items.map((item) => [item.id, item]));
@@ -101,6 +117,7 @@ export function fullTextIndex(table) {
                 }
                 if (found.length >= count || batch.length < size) return found.slice(0, count);
                 before = batch.at(-1).key;
+                scopes = (await narrow?.(before)) ?? scopes;
                 await breathe();
             }
         },

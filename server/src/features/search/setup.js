@@ -29,7 +29,7 @@ export function setup(context) {
 
     for (const change of ['messages:sent', 'messages:revised']) hooks.add(change, indexMessages);
 
-    for (const change of ['file:versionAdded', 'file:renamed', 'file:textChanged']) {
+    for (const change of ['file:versionAdded', 'file:renamed', 'file:moved', 'file:textChanged']) {
         hooks.add(change, (tx, { id }) => indexFiles(tx, [id]));
     }
     hooks.add('files:removing', unindexFiles);
