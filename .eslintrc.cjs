@@ -44,7 +44,7 @@ const HERMES_GLOBALS = readonly(
 
 const lacking = (where) => ({ ...where, message: 'Hermes lacks this.' });
 const MISSING_ON_HERMES = [
-    ...'toSorted toWellFormed isWellFormed groupBy fromAsync'
+    ...'toSorted toWellFormed isWellFormed groupBy fromAsync throwIfAborted'
         .split(' ')
         .map((property) => lacking({ property })),
     ...'Segmenter RelativeTimeFormat PluralRules ListFormat DisplayNames'

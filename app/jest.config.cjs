@@ -3,13 +3,17 @@ const ES_MODULES_ONLY = ['standard-navigation', '@noble'];
 
 const project = (platform, tests) => ({
     displayName: platform,
+    transform: { '^.+\\.(js|ts|tsx)$': '<rootDir>/test/native/support/transformer.cjs' },
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     roots: ['<rootDir>/src', '<rootDir>/test/native'],
     testMatch: [`<rootDir>/test/native/${tests}/*.test.js`],
     resolver: 'react-native-reanimated/jest/resolver.js',
-    // Metro takes its source, and Babel cannot read the compiled copy that Jest would take.
-    moduleNameMapper: { '^react-native-camera-kit$': 'react-native-camera-kit/src/index.ts' },
+    // The files that Metro takes.
+    moduleNameMapper: {
+        '^react-native-camera-kit$': 'react-native-camera-kit/src/index.ts',
+        '^(\\..*/(?:globals|websocket|polling-xhr))\\.node\\.js$': '$1.js',
+    },
     transformIgnorePatterns: [
         `node_modules/(?!(${[...UNCOMPILED, ...ES_MODULES_ONLY].join('|')})/)`,
     ],

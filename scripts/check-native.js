@@ -1,11 +1,12 @@
 // All of the phone build that needs no Android or Apple SDK: autolinking, codegen, and the two
 // release bundles compiled to Hermes bytecode.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { ROOT, run, step } from './support/programs.js';
+import { promisify } from 'node:util';
+import { ROOT, step } from './support/programs.js';
 
 const PLATFORMS = ['android', 'ios'];
 const HERMESC = {
@@ -21,12 +22,14 @@ const output = mkdtempSync(path.join(tmpdir(), 'native-check-'));
 process.on('exit', () => rmSync(output, { recursive: true, force: true }));
 
 const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));
-const ask = (...args) => execFileSync(process.execPath, [CLI, ...args], { cwd, encoding: 'utf8' });
+const outputOf = async (program, args) =>
+    (await promisify(execFile)(program, args, { cwd })).stdout;
+const ask = (...args) => outputOf(process.execPath, [CLI, ...args]);
 const hasNativeCode = (name) => existsSync(installed(name, 'android/src'));
 
-function checkAutolinking() {
+async function checkAutolinking() {
     step('Autolinking');
-    const { dependencies } = JSON.parse(ask('config'));
+    const { dependencies } = JSON.parse(await ask('config'));
     const native = Object.keys(readJson(path.join(cwd, 'package.json')).dependencies).filter(
         hasNativeCode,
     );
@@ -42,16 +45,14 @@ function checkAutolinking() {
     return native;
 }
 
-function checkCodegen(platform) {
-    step(`Codegen for ${platform}`);
+async function checkCodegen(platform) {
     const generated = path.join(output, `codegen-${platform}`);
-    const log = ask('codegen', '--platform', platform, '--outputPath', generated);
+    const log = await ask('codegen', '--platform', platform, '--outputPath', generated);
     // The command reports a failure in its log alone.
     assert.ok(existsSync(generated) && !/Error/.test(log), log);
 }
 
-function checkBundle(platform, linked) {
-    step(`Bundling for ${platform}`);
+async function checkBundle(platform, linked) {
     const bundle = path.join(output, `${platform}.js`);
     const options = {
         platform,
@@ -61,7 +62,10 @@ function checkBundle(platform, linked) {
         'bundle-output': bundle,
         'sourcemap-output': `${bundle}.map`,
     };
-    ask('bundle', ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]));
+    await ask(
+        'bundle',
+        ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]),
+    );
 
     const sources = readJson(`${bundle}.map`).sources.map((file) => file.replaceAll('\\', '/'));
     const twins = sources.filter((file) => /\/app\/src\/.*\.web\.js$/.test(file));
@@ -75,12 +79,17 @@ function checkBundle(platform, linked) {
     assert.deepEqual(unlinked, [], 'These have native code, but are not in app/package.json');
 
     const hermesc = installed('hermes-compiler/hermesc', HERMESC[process.platform]);
-    run(hermesc, ['-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle]);
-    console.log(`${(statSync(`${bundle}.hbc`).size / 2 ** 20).toFixed(1)} MB of bytecode`);
+    await outputOf(hermesc, ['-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle]);
+    console.log(
+        `${platform}: ${(statSync(`${bundle}.hbc`).size / 2 ** 20).toFixed(1)} MB of bytecode`,
+    );
 }
 
-const linked = checkAutolinking();
-for (const platform of PLATFORMS) {
-    checkCodegen(platform);
-    checkBundle(platform, linked);
-}
+const linked = await checkAutolinking();
+
+step('Codegen');
+for (const platform of PLATFORMS) await checkCodegen(platform);
+
+// Side by side, because Metro leaves a core idle, which on a small machine is half of them.
+step('Bundles');
+await Promise.all(PLATFORMS.map((platform) => checkBundle(platform, linked)));

@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Icon } from './components/common/Icon.js';
+import { CrashGuard } from './components/ui/CrashGuard.js';
 import { ToastHost } from './components/ui/toast.js';
 import { ClientContext } from './hooks/useWorkspace.js';
 import { Entrance } from './navigation/Entrance.js';
@@ -28,7 +29,9 @@ export const App = () => {
                     <ClientContext value={client}>
                         <StatusBar barStyle="dark-content" />
                         <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                            <Entrance />
+                            <CrashGuard>
+                                <Entrance />
+                            </CrashGuard>
                         </PaperProvider>
                         <ToastHost />
                     </ClientContext>

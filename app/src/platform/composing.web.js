@@ -7,3 +7,6 @@ export const isSendKey = ({ key, shiftKey, isComposing, keyCode }) =>
     !matchMedia('(pointer: coarse)').matches;
 
 export const GROWING_INPUT = { rows: 1, style: { fieldSizing: 'content' } };
+
+/** A browser makes room for its keyboard, and would also count new results as a drag. */
+export const LIST_KEYBOARD_MODE = 'none';

@@ -1,5 +1,7 @@
+const system = navigator.userAgentData?.platform || navigator.platform;
+
 export const device = {
-    name: 'Web browser',
+    name: `Web browser (${system})`,
     platform: 'web',
     defaultServerUrl: location.origin,
     now: () => Date.now(),

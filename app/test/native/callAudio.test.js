@@ -1,29 +1,4 @@
-const spies = (...names) =>
-    Object.fromEntries(names.map((name) => [name, jest.fn(async () => {})]));
-const EMITTER = ['addListener', 'removeListeners'];
-
-function webRtcModule() {
-    const track = { id: 'mic', kind: 'audio', enabled: true, remote: false, readyState: 'live' };
-    const described = (sdpInfo) => ({ sdpInfo, newTransceivers: [], transceiversInfo: [] });
-    const rtpParameters = { codecs: [], headerExtensions: [], encodings: [], rtcp: {} };
-    const sender = { id: 'sender', rtpParameters };
-    return {
-        ...spies(...EMITTER, 'peerConnectionClose', 'mediaStreamTrackSetEnabled'),
-        ...spies('mediaStreamRelease', 'mediaStreamTrackRelease', 'mediaStreamRemoveTrack'),
-        requestPermission: async () => true,
-        getUserMedia: jest.fn((_constraints, success) => success('stream', [track])),
-        peerConnectionInit: jest.fn(() => true),
-        peerConnectionSetRemoteDescription: jest.fn(async (_id, offer) => described(offer)),
-        peerConnectionAddTrack: jest.fn(() => ({
-            transceiverOrder: 0,
-            sender,
-            transceiver: { sender, receiver: { id: 'receiver', rtpParameters } },
-        })),
-        peerConnectionAddICECandidate: jest.fn(async () => ({ type: 'offer', sdp: 'an offer' })),
-        peerConnectionCreateAnswer: async () => described({ type: 'answer', sdp: 'the answer' }),
-        peerConnectionSetLocalDescription: async (_id, answer) => described(answer),
-    };
-}
+import { EMITTER, spies, webRtcModule } from './support/webRtcModule.js';
 
 /** The adapters and the libraries' own JavaScript, as they load on a phone. */
 function load(os) {

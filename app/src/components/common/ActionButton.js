@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button } from 'react-native-paper';
+import { ActivityIndicator, Button } from 'react-native-paper';
 import { colors, radius, textStyles, tones } from '../../theme/index.js';
 
 const KINDS = {
@@ -11,16 +11,19 @@ const KINDS = {
     text: { mode: 'text', textColor: colors.primary },
 };
 
+// Paper's own `loading` spinner is a progress bar with no name.
+const spinner = ({ size, color }) => <ActivityIndicator aria-hidden size={size} color={color} />;
+
 export const ActionButton = ({ title, kind = 'primary', busy, onPress, style, ...props }) => (
     <Button
         {...KINDS[kind]}
         accessibilityLabel={title}
-        loading={busy}
         onPress={() => busy || onPress()}
         style={[styles.button, style]}
         contentStyle={styles.content}
         labelStyle={textStyles.rowTitle}
         {...props}
+        icon={busy ? spinner : props.icon}
     >
         {title}
     </Button>

@@ -2,7 +2,7 @@ import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Placeholder } from './Placeholder.js';
 
-/** Keeps a fault in one screen from blanking the app. `onLeave` takes the user somewhere else. */
+/** Keeps a fault in its content from closing the app. `onLeave` takes the user somewhere else. */
 export class CrashGuard extends Component {
     state = { crashed: false };
 
@@ -11,7 +11,7 @@ export class CrashGuard extends Component {
     }
 
     recover = () => {
-        this.props.onLeave();
+        this.props.onLeave?.();
         this.setState({ crashed: false });
     };
 
@@ -31,4 +31,4 @@ export class CrashGuard extends Component {
     }
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ screen: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction.js';
+import { LIST_KEYBOARD_MODE } from '../../platform/composing.js';
 import { colors, radius, space } from '../../theme/index.js';
 import { Spinner } from '../common/Spinner.js';
 import { FailurePlaceholder, Placeholder } from './Placeholder.js';
@@ -49,6 +50,7 @@ export const RecordList = (props) => {
             refreshing={reloading}
             maintainVisibleContentPosition={SHOW_NEW_ROWS}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode={LIST_KEYBOARD_MODE}
             // So that a keyboard can scroll a list whose rows are not buttons.
             tabIndex={0}
             contentContainerStyle={styles.content}

@@ -1,12 +1,37 @@
-import { useEffect } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { NavigationContext } from '@react-navigation/native';
+import {
+    createContext,
+    use,
+    useCallback,
+    useEffect,
+    useLayoutEffect,
+    useSyncExternalStore,
+} from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSteadyCallback } from '../../hooks/useSteadyCallback.js';
 import { takeBackButton } from '../../platform/backButton.js';
 import { colors, space } from '../../theme/index.js';
 import { RoundButton } from '../common/RoundButton.js';
 import { Type } from '../common/Type.js';
+import { AboveKeyboard } from './AboveKeyboard.js';
+import { CrashGuard } from './CrashGuard.js';
+
+// A portal's content is outside its screen, so a sheet hands the screen on to those inside it.
+const ScreenContext = createContext(null);
+
+/** False while another screen is open over this one. Some sheets belong to no screen. */
+function useIsUncovered(screen) {
+    const subscribe = useCallback(
+        (listener) => {
+            const stops = ['focus', 'blur'].map((event) => screen?.addListener(event, listener));
+            return () => stops.forEach((stop) => stop?.());
+        },
+        [screen],
+    );
+    return useSyncExternalStore(subscribe, () => screen?.isFocused() ?? true);
+}
 
 /**
  * A bottom sheet, open for as long as it is rendered. Its content scrolls, with padding unless it
@@ -14,11 +39,25 @@ import { Type } from '../common/Type.js';
  */
 export const Sheet = ({ title, onClose, flush, tall, children }) => {
     const insets = useSafeAreaInsets();
-    useEffect(() => takeBackButton(onClose), [onClose]);
+    const screen = use(ScreenContext) ?? use(NavigationContext);
+    const isShown = useIsUncovered(screen);
+    // Taking the button anew would take it from a sheet above this one.
+    const close = useSteadyCallback(() => onClose());
+    useEffect(() => (isShown ? takeBackButton(close) : undefined), [isShown, close]);
+    // The content is mounted after this, so a field in it can still take the focus.
+    useLayoutEffect(() => void Keyboard.dismiss(), []);
+
+    const content = (
+        <ScreenContext value={screen}>
+            <CrashGuard onLeave={close}>{children}</CrashGuard>
+        </ScreenContext>
+    );
 
     return (
         <Portal>
-            <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+            <AboveKeyboard
+                style={[styles.screen, { paddingTop: insets.top }, !isShown && styles.hidden]}
+            >
                 <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
                 <View
                     role="dialog"
@@ -33,23 +72,24 @@ export const Sheet = ({ title, onClose, flush, tall, children }) => {
                         <RoundButton icon="close" label="Close" onPress={onClose} />
                     </View>
                     {tall ? (
-                        children
+                        content
                     ) : (
                         <ScrollView
                             keyboardShouldPersistTaps="handled"
                             contentContainerStyle={flush ? styles.flush : styles.padded}
                         >
-                            {children}
+                            {content}
                         </ScrollView>
                     )}
                 </View>
-            </KeyboardAvoidingView>
+            </AboveKeyboard>
         </Portal>
     );
 };
 
 const styles = StyleSheet.create({
-    screen: { flex: 1, justifyContent: 'flex-end' },
+    screen: { justifyContent: 'flex-end' },
+    hidden: { display: 'none' },
     scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
     sheet: {
         maxHeight: '88%',

@@ -1,5 +1,6 @@
 import {
     loaded,
+    moveApp,
     native,
     openLink,
     press,
@@ -9,13 +10,16 @@ import {
 } from '../support/wholeApp.js';
 import { createHash, randomBytes } from 'node:crypto';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '../../../src/App.js';
 import { stackScreens, tabs } from '../../../src/navigation/routes/index.js';
 import { PdfFrame } from '../../../src/platform/files/PdfFrame.js';
 import { leaveInCache } from '../support/fileModules.js';
+import { nodeFetch, sockets } from '../support/phoneRuntime.js';
 
 const sample = withSampleServer();
 const faults = [];
+const roundButton = require('../../../src/components/common/RoundButton.js');
 
 beforeEach(() => {
     // Replies from a real server arrive whenever they like, and so outside act().
@@ -73,27 +77,29 @@ test.each(['member', 'admin'])(
     },
 );
 
-test('a person signs in, chats and uploads a file, and their colleague gets both', async () => {
-    const { member, manager, url } = sample;
-    const asManager = async (route, body) => {
-        const headers = {
-            authorization: `Bearer ${manager.accessToken}`,
-            'content-type': 'application/json',
-        };
-        const method = body ? 'POST' : 'GET';
-        return (await fetch(url + route, { method, headers, body: JSON.stringify(body) })).json();
+async function asManager(route, body) {
+    const headers = {
+        authorization: `Bearer ${sample.manager.accessToken}`,
+        'content-type': 'application/json',
     };
-    const { id } = await asManager('/conversations', {
-        memberIds: [member.id],
-        isGroup: true,
-        title: 'Dock 2',
-    });
-    const messages = `/conversations/${id}/messages`;
+    const request = { method: body ? 'POST' : 'GET', headers, body: JSON.stringify(body) };
+    return (await nodeFetch(sample.url + route, request)).json();
+}
+
+/** Signs the member in and opens a new group with the manager. Gives its messages' route. */
+async function enterGroup(title) {
+    const group = { memberIds: [sample.member.id], isGroup: true, title };
+    const { id } = await asManager('/conversations', group);
+    await signIn(sample.member);
+    await press(/^Chats/, 'tab');
+    await press(new RegExp(`^${title}`));
+    return `/conversations/${id}/messages`;
+}
+
+test('a person signs in, chats and uploads a file, and their colleague gets both', async () => {
+    const messages = await enterGroup('Dock 2');
     const latest = async () => (await asManager(messages)).items.at(-1);
 
-    await signIn(member);
-    await press(/^Chats/, 'tab');
-    await press(/^Dock 2/);
     await type('Message', 'Pallet 14 arrived');
     await press('Send');
     await waitFor(async () => expect((await latest()).body).toBe('Pallet 14 arrived'));
@@ -117,4 +123,40 @@ test('a person signs in, chats and uploads a file, and their colleague gets both
         name: 'Phiếu giao.bin',
         sha256: createHash('sha256').update(content).digest('hex'),
     });
+});
+
+test('a screen that throws shows a way back, and keeps the draft that was being typed', async () => {
+    await enterGroup('Dock 3');
+    const fault = jest.spyOn(roundButton, 'RoundButton').mockImplementation(() => null.icon);
+    await type('Message', 'Half a thought');
+    await screen.findByText('This screen stopped working');
+    fault.mockRestore();
+    faults.length = 0;
+
+    await press('Go back');
+    await press(/^Dock 3/);
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');
+});
+
+test('a call goes on in the background, and what was missed there shows on return', async () => {
+    const { InCallManager, NotifeeApiModule, WebRTCModule } = native;
+    const messages = await enterGroup('Dock 4');
+    await press('Call');
+    await waitFor(() => expect(InCallManager.start).toHaveBeenCalled());
+    await press('Back');
+
+    await moveApp('background');
+    sockets.forEach((socket) => socket.terminate());
+    await act(() => asManager(messages, { kind: 'text', body: 'The gate is open' }));
+    await moveApp('active');
+    await screen.findByText(/The gate is open/);
+
+    const services = NotifeeApiModule.displayNotification.mock.calls.filter(
+        ([{ android }]) => android?.asForegroundService,
+    );
+    expect(services).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+    expect(WebRTCModule.mediaStreamTrackRelease).not.toHaveBeenCalled();
+    await press('Return to call');
+    await press('Hang up');
+    await waitFor(() => expect(InCallManager.stop).toHaveBeenCalled());
 });

@@ -2,6 +2,7 @@
 // JavaScript runs as it would there.
 import { NativeModules } from 'react-native';
 import { fileModules } from './fileModules.js';
+import { webRtcModule } from './webRtcModule.js';
 
 /** A module that only has to load: any method not given does nothing. */
 const quiet = (members = {}) =>
@@ -58,6 +59,7 @@ export const native = Object.assign(NativeModules, fileModules, {
     RNAsyncStorage,
     RNKeychainManager,
     RNPermissions,
+    PermissionsAndroid: { requestPermission: async (name) => answerPermission(name, 'request') },
     PlatformConstants: {
         getConstants: () => ({
             Version: 35,
@@ -78,6 +80,6 @@ export const native = Object.assign(NativeModules, fileModules, {
     RNCMaterialDatePicker: quiet(),
     RNCMaterialTimePicker: quiet(),
     InCallManager: quiet(),
-    WebRTCModule: quiet(),
-    NotifeeApiModule: quiet(),
+    WebRTCModule: quiet(webRtcModule()),
+    NotifeeApiModule: quiet({ getConstants: () => ({ ANDROID_API_LEVEL: 35 }) }),
 });

@@ -1,11 +1,12 @@
 // Import this first to run the whole app: the views that only a phone can measure get stand-ins.
 import { native } from './nativeModules.js';
+import './phoneRuntime.js';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import '@shopify/flash-list/jestSetup';
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -18,6 +19,19 @@ jest.mock(
 configure({ asyncUtilTimeout: 30_000 });
 
 export { native };
+
+const stateListeners = new Set();
+AppState.currentState = 'active';
+AppState.addEventListener = (_change, listener) => {
+    stateListeners.add(listener);
+    return { remove: () => stateListeners.delete(listener) };
+};
+
+/** Takes 'background' or 'active'. */
+export function moveApp(state) {
+    AppState.currentState = state;
+    return act(async () => stateListeners.forEach((listener) => listener(state)));
+}
 
 /** Starts the real server before this file's tests. What is returned is filled in by then. */
 export function withSampleServer() {
@@ -62,5 +76,6 @@ export function openLink(address) {
     return act(async () => hear({ url: `employeeworkflow://app/${address}` }));
 }
 
+// It counts them, because a failed comparison of elements spends seconds printing them.
 export const loaded = () =>
-    waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
+    waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
