@@ -7,6 +7,11 @@ const server = await startTestServer();
 process.on('disconnect', server.stop);
 
 const { people, samples } = await fillSampleCompany(server);
+// Or it would ring over whichever screen a test opens.
+const live = await people.at(-1).connect();
+await live.ask('call:leave', { callId: samples['GET /calls/:id'].params.id });
+live.socket.close();
+
 const [admin, manager, member] = people.map(({ id, credentials, accessToken }) => ({
     id,
     credentials,
