@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { usePerson } from '../../hooks/usePeople.js';
+import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors } from '../../theme/index.js';
 import { dayName } from '../../utils/dates.js';
 import { dotted, nameOf } from '../../utils/wording.js';
@@ -14,6 +15,7 @@ import { amountText, datesText, REQUEST_STATUS_LOOKS, REQUEST_TYPE_LOOKS } from 
 export const RequestFacts = ({ request, brief }) => {
     const { label, ...tile } = REQUEST_TYPE_LOOKS[request.type];
     const requester = usePerson(request.requesterId);
+    const isOwn = request.requesterId === useWorkspace().userId;
 
     return (
         <View style={styles.facts}>
@@ -21,10 +23,10 @@ export const RequestFacts = ({ request, brief }) => {
                 <IconTile {...tile} />
                 <Fill>
                     <Type variant="rowTitle" lines={1}>
-                        {nameOf(requester)}
+                        {isOwn ? label : nameOf(requester)}
                     </Type>
                     <Type variant="detail" muted>
-                        {dotted(label, dayName(request.submittedAt ?? request.updatedAt))}
+                        {dotted(!isOwn && label, dayName(request.submittedAt ?? request.updatedAt))}
                     </Type>
                 </Fill>
                 <StatusBadge {...REQUEST_STATUS_LOOKS[request.status]} />

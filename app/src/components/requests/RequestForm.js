@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { ALREADY_SAVED } from '../../../../domain/errors.js';
 import { REQUEST_TYPES, requestDetails } from '../../../../domain/requests.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
@@ -33,7 +35,9 @@ const shownDetails = z.preprocess(
 
 /** A new request, or the `saved` draft. `onSubmit` is given the details, for a draft too. */
 export const RequestForm = ({ saved = BLANK, onSubmit }) => {
+    const navigation = useNavigation();
     const sendOnce = useSendOnce();
+    const [hasEarlierVersion, setHasEarlierVersion] = useState(false);
     const [uploading, setUploading] = useState(false);
     const form = useSchemaForm({
         schema: shownDetails,
@@ -47,7 +51,11 @@ export const RequestForm = ({ saved = BLANK, onSubmit }) => {
             knownFiles: saved.attachments,
             draft: false,
         },
-        onSubmit: (details) => sendOnce(details, onSubmit),
+        onSubmit: (details) =>
+            sendOnce(details, onSubmit).catch((error) => {
+                if (error.code === ALREADY_SAVED) setHasEarlierVersion(true);
+                throw error;
+            }),
     });
     const [type, startDate] = useWatch({ control: form.control, name: ['type', 'startDate'] });
     const { errors } = useFormState({ control: form.control });
@@ -97,6 +105,13 @@ export const RequestForm = ({ saved = BLANK, onSubmit }) => {
                 disabled={uploading}
                 onPress={() => send(false)}
             />
+            {hasEarlierVersion && (
+                <ActionButton
+                    kind="soft"
+                    title="See what was saved"
+                    onPress={() => navigation.push('Approvals', { tab: 'mine' })}
+                />
+            )}
             <ActionButton
                 kind="outline"
                 title="Save as draft"

@@ -52,7 +52,10 @@ const AccountForm = ({ person, onDone }) => {
                 name="managerId"
                 label="Reports to"
                 optional
-                include={({ id, active }) => active && id !== person?.id}
+                hint="A manager or admin. They approve this person's requests and see their attendance."
+                include={({ id, active, role }) =>
+                    active && role !== 'employee' && id !== person?.id
+                }
             />
             <FormField
                 form={form}
