@@ -53,9 +53,13 @@ export function createClient(platform) {
     }
 
     async function windDown(workspace, reason) {
-        const { account, lifecycle } = workspace;
-        await lifecycle.run('stop');
-        await lifecycle.run('signOut');
+        await workspace.lifecycle.run('stop');
+        await workspace.lifecycle.run('signOut');
+        await forget(workspace, reason);
+    }
+
+    async function forget(workspace, reason) {
+        const { account } = workspace;
         const tokens = await signIns.readTokens(account);
         if (tokens && reason === 'requested') await signIns.addFarewell(account, tokens);
         if (tokens) await signIns.forgetTokens();
@@ -72,8 +76,14 @@ export function createClient(platform) {
         return (closing = windDown(workspace, reason).catch(showStorageFault));
     }
 
+    const unopened = (account) =>
+        createWorkspace({ platform, account, signIns, initialTokens: {} });
+
     async function resumeSignIn() {
         store.setState({ serverUrl: (await signIns.readServerUrl()) ?? device.defaultServerUrl });
+        for (const kept of await signIns.readAccounts()) {
+            if (kept.isSigningOut) await forget(unopened(kept), 'requested');
+        }
         const [account] = await signIns.readAccounts();
         const tokens = account && (await signIns.readTokens(account));
         if (tokens) await open(account, tokens);
@@ -98,8 +108,7 @@ export function createClient(platform) {
                 kept.companyCode === companyCode &&
                 kept.user.username === username,
         );
-        if (account)
-            await erase(createWorkspace({ platform, account, signIns, initialTokens: {} }));
+        if (account) await erase(unopened(account));
     }
 
     /** Takes what the `credentials` schema gives. */
@@ -150,6 +159,12 @@ export function createClient(platform) {
         },
         cancelSignIn: () => store.setState({ issued: null }),
         async signOut() {
+            // On disk before Sign-in shows, so that closing the app at that moment undoes nothing.
+            const { account } = store.getState().workspace ?? {};
+            if (account)
+                await signIns
+                    .saveAccount({ ...account, isSigningOut: true })
+                    .catch(showStorageFault);
             await close('requested');
             sendFarewells();
         },

@@ -64,6 +64,22 @@ test('a disabled account is signed out and its data erased; a reset keeps the da
     assert.ok(!phones[1].platform.dump().includes(forgetful.id));
 });
 
+test('a sign-out that is cut short is finished at the next launch', async (t) => {
+    const { admin } = await server.company();
+    const phone = await startPhone(t, server, admin);
+    await phone.workspace.cache.flush();
+    t.mock.method(phone.platform.secrets, 'get', () => Promise.reject(new Error('killed')), {
+        times: 1,
+    });
+    await phone.client.signOut();
+    assert.ok(phone.platform.dump().includes(admin.id));
+
+    await phone.restart();
+    assert.equal(phone.workspace, null);
+    assert.ok(!phone.platform.dump().includes(admin.id));
+    await eventually(async () => assert.equal((await admin.list('/auth/sessions')).length, 1));
+});
+
 test('a keychain that fails at launch leads to Sign-in, with the cause', async (t) => {
     const { admin } = await server.company();
     const phone = await startPhone(t, server, admin);
