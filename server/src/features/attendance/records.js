@@ -13,14 +13,16 @@ import { selectPage } from '../../infra/database/paging.js';
 import { now } from '../../infra/ids.js';
 import { companyDate, getCompany } from '../company/company.js';
 import { getColleague } from '../people/directory.js';
-import { teamOf } from '../people/hierarchy.js';
+import { managersAbove, teamOf } from '../people/hierarchy.js';
 
 // A year back from the first of any month, whatever the time zone.
 const DAYS_ON_DEVICE = 400;
 
 /** Attendance, with its selfies and positions, is seen by the person and the managers above them. */
 const maySee = async (db, actor, userId) =>
-    userId === actor.id || (await teamOf(db, actor)).includes(userId);
+    userId === actor.id ||
+    (actor.role !== 'employee' &&
+        (await managersAbove(db, userId)).some(({ id }) => id === actor.id));
 
 export const selectDays = (db, userId) =>
     db.selectFrom('attendance').selectAll().where('userId', '=', userId);

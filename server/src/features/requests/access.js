@@ -12,10 +12,9 @@ function selectVisible(db, actor) {
         .selectFrom('requestSteps')
         .select('requestId')
         .where('approverId', '=', actor.id);
-    return db
-        .selectFrom('requests')
-        .selectAll()
-        .where((eb) => eb.or([eb('requesterId', '=', actor.id), eb('id', 'in', toApprove)]));
+    const own = db.selectFrom('requests').select('id').where('requesterId', '=', actor.id);
+    // As one list, so that a page is read in the order of ids and stops early.
+    return db.selectFrom('requests').selectAll().where('id', 'in', own.unionAll(toApprove));
 }
 
 function groupByRequest(ids, rows) {
