@@ -1,10 +1,10 @@
-import { read } from '@dr.pogodin/react-native-fs';
+import { read, writeFile } from '@dr.pogodin/react-native-fs';
 import { errorCodes, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { MAX_UPLOAD_BYTES } from '../../../../domain/limits.js';
 import { photoName } from '../../utils/photoName.js';
 import { PHOTO_QUALITY, SCALED_SIDE } from './photoSize.js';
-import { asPicked, placeAt } from './places.js';
+import { asPicked, newPassingPlace, placeAt, uriOf } from './places.js';
 
 const MAX_PHOTOS_AT_ONCE = 30;
 const SCALED = {
@@ -29,8 +29,14 @@ async function fetchChosen({ uri, name, type, size }) {
     // Android gives a content:// address, readable only for now. A failed copy resolves too.
     const files = [{ uri, fileName: 'picked.bin' }];
     const [copy] = await keepLocalCopy({ files, destination: 'cachesDirectory' });
-    if (copy.status !== 'success') throw new Error(`"${shownName}" could not be read`);
-    return asPicked(copy.localUri, shownName, type);
+    if (copy.status === 'success') return asPicked(copy.localUri, shownName, type);
+    // Android counts an empty file as a failed copy.
+    if (size !== 0 || !copy.copyError.startsWith('No data was copied')) {
+        throw new Error(`"${shownName}" could not be read`);
+    }
+    const empty = await newPassingPlace();
+    await writeFile(empty, '');
+    return asPicked(uriOf(empty), shownName, type);
 }
 
 async function fetchPhoto({ uri, fileName, type }, at) {

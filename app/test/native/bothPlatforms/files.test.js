@@ -92,6 +92,14 @@ describe('the file picker', () => {
         await expect(pickers.files({})).rejects.toThrow('"Q1 #2, 50%.pdf" could not be read');
     });
 
+    test('gives an empty file, which Android refuses to copy', async () => {
+        RNDocumentPicker.pick.mockResolvedValue([{ ...chosen, size: 0 }]);
+        RNDocumentPicker.keepLocalCopy.mockResolvedValue([
+            { status: 'error', copyError: 'No data was copied to the destination file' },
+        ]);
+        expect(contentAt((await pickers.files({}))[0].uri)).toBe('');
+    });
+
     test('does not copy what is too large to upload', async () => {
         RNDocumentPicker.pick.mockResolvedValue([{ ...chosen, size: 2 ** 31 }]);
         expect(await pickers.files({})).toMatchObject([{ sizeBytes: 2 ** 31 }]);
