@@ -54,6 +54,6 @@ export function addDocuments(workspace) {
         scans: createScans(workspace, showChanges),
         /** The record as it was last listed on this device, if it was. */
         findSaved: (id) => records().find((item) => item.id === id),
-        search: (query, from) => searchDocuments(workspace, records(), query, from),
+        search: (query, from) => searchDocuments(workspace, records, query, from),
     };
 }

@@ -25,15 +25,14 @@ function searchNames(records, { q, kind, folderId }) {
 
 /**
  * A page of what matches `{q, kind?, folderId?}`, as `{items, nextCursor, fromDevice}`. The server
- * finds files by name and content. Folders, and offline everything, are found by name on the device.
+ * finds folders by name, and files by name and content. Offline, the names on the device are searched.
  */
 export async function searchDocuments({ http }, records, query, cursor) {
-    const onDevice = cursor ? [] : searchNames(records, query);
     try {
         const page = await http.get('/search', { ...query, type: 'file', cursor });
-        return { ...page, items: [...onDevice.filter(isFolder), ...page.items] };
+        return { items: [...(page.folders ?? []), ...page.items], nextCursor: page.nextCursor };
     } catch (error) {
         if (error.code !== OFFLINE || cursor) throw error;
-        return { items: onDevice, nextCursor: null, fromDevice: true };
+        return { items: searchNames(records(), query), nextCursor: null, fromDevice: true };
     }
 }
