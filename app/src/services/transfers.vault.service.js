@@ -7,10 +7,25 @@ const STRAY_AGE_MS = 24 * 3600_000;
 export function createVault({ platform: { localFiles, device }, account }) {
     const folder = account.scope;
     // iOS looks for "<path>.png" when an image's path has no extension.
-    const newPath = () => `${folder}/${device.now()}-${newKey()}.bin`;
+    const newPath = (key = newKey()) => `${folder}/${device.now()}-${key}.bin`;
+    const pathsWith = async (key) =>
+        (await localFiles.list(folder))
+            .filter((name) => name.includes(key))
+            .map((name) => `${folder}/${name}`);
 
     return {
         newPath,
+        /** Where a version is fetched to in pieces, which is where an earlier try left off. */
+        async pathFor({ id, version }) {
+            const key = `${id}-version-${version}`;
+            return (await pathsWith(`-${key}.`))[0] ?? newPath(key);
+        },
+        /** Removes the unfinished downloads of one file, or of all. */
+        async dropPieces(isFinished, fileId = '') {
+            for (const path of await pathsWith(`${fileId}-version-`)) {
+                if (!isFinished(path)) await localFiles.remove(path);
+            }
+        },
         async copyIn(picked) {
             const path = newPath();
             await localFiles.copyIn(picked, path);

@@ -7,7 +7,7 @@ import { copyId } from './copies.js';
  * Fetches files into the local store, and hands them to the device. State: that of the copies, and
  * `progress`, which maps the id of a file being fetched to `{receivedBytes, sizeBytes}`.
  */
-export function createDownloads({ platform, http, lifecycle }, { download, copies }) {
+export function createDownloads({ platform, http, lifecycle }, { download, copies, vault }) {
     const { localFiles, exporter } = platform;
     const { store } = copies;
     const active = new Map();
@@ -28,11 +28,11 @@ export function createDownloads({ platform, http, lifecycle }, { download, copie
         if (variant !== 'content' || !file) {
             return copies.add({ ...wanted, ...(await download(route, { variant, signal })) });
         }
-        const { sizeBytes, sha256 } = file;
+        const { sizeBytes } = file;
         const onProgress = (receivedBytes) => showProgress(fileId, { receivedBytes, sizeBytes });
         onProgress(0);
         try {
-            const fetched = await download(route, { variant, sha256, onProgress, signal });
+            const fetched = await download(route, { variant, file, onProgress, signal });
             return await copies.add({ ...wanted, ...fetched });
         } finally {
             showProgress(fileId, null);
@@ -72,6 +72,7 @@ export function createDownloads({ platform, http, lifecycle }, { download, copie
         cancel(fileId);
         await copies.load();
         await copies.drop(copiesOf(fileId));
+        await vault.dropPieces(copies.owns, fileId);
     }
 
     async function atVersion(file, version) {
@@ -149,6 +150,7 @@ export function createDownloads({ platform, http, lifecycle }, { download, copie
         async clear({ kept = false } = {}) {
             await copies.load();
             await copies.drop(copies.where((copy) => kept || !copy.kept));
+            if (!active.size) await vault.dropPieces(copies.owns);
         },
     };
 }

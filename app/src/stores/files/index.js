@@ -16,7 +16,7 @@ export function addFiles(workspace) {
     const download = createDownloader(workspace, { vault, exchange });
     const copies = createCopies(workspace);
 
-    workspace.downloads = createDownloads(workspace, { download, copies });
+    workspace.downloads = createDownloads(workspace, { download, copies, vault });
     workspace.transfers = {
         ...createTransfers(workspace, { uploader, copies }),
         /** For a form that needs a connection anyway: nothing is queued, and a failure is thrown. */

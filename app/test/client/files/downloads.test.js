@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { eventually } from '../../../../server/test/support/eventually.js';
 import { startTestServer } from '../../../../server/test/support/server.js';
@@ -68,6 +69,31 @@ test('a file that was opened opens offline after a restart, and an old version s
         return phone.platform.localFiles.readText(copy.path);
     };
     assert.deepEqual([await read(), await read(1)], ['two', 'one']);
+});
+
+test('a large download goes on from where it broke, also after a restart', async (t) => {
+    const { person, phone, open } = await start(t);
+    const { localFiles } = phone.platform;
+    const bytes = randomBytes(9 * MB);
+    const file = await person.addFile('Film.bin', bytes);
+    const pieces = () => phone.proxy.requests.filter((line) => line.includes('/content')).length;
+    async function breakAfter(count) {
+        phone.proxy.fault = ({ url }) => ({ drop: url?.includes('/content') && pieces() >= count });
+        await assert.rejects(open(file), { code: 'OFFLINE' });
+        phone.proxy.fault = null;
+    }
+
+    await breakAfter(2);
+    await phone.restart();
+    const { path } = await open(file);
+    assert.equal(pieces(), 3);
+    assert.deepEqual(Object.keys(localFiles.dump()), [path]);
+    assert.ok(bytes.equals(localFiles.dump()[path]));
+
+    await phone.workspace.downloads.clear();
+    await breakAfter(4);
+    await phone.workspace.downloads.forget(file.id);
+    assert.deepEqual(Object.keys(localFiles.dump()), []);
 });
 
 test('neither a captive portal nor damaged bytes are stored as the file', async (t) => {
