@@ -201,6 +201,7 @@ test('reading: a few unread messages show at the end, and those not on the devic
     await page.context().setOffline(true);
     await openChat(page, 'Many');
     await expect(text(page, 'Could not load earlier messages')).toBeVisible();
+    await expect(text(page, 'New messages'), 'the first unread is not here').toBeHidden();
     await expect(button(page, 'Jump to latest, 80 unread')).toBeVisible();
     await page.context().setOffline(false);
     await expect(text(page, 'Could not load earlier messages')).toBeHidden();

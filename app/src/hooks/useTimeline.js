@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { isUnread } from '../../../domain/chat.js';
 import { toast } from '../components/ui/toast.js';
+import { covers } from '../stores/chat/thread.js';
 import { useChat } from './useChat.js';
 import { useOnline, useWorkspace } from './useWorkspace.js';
 
@@ -28,8 +29,9 @@ export function useTimeline(conversationId, firstMessageId) {
         const conversation = () => chat.getState().conversations[conversationId];
 
         function arrive(visit, start, message) {
-            update(visit, ({ unreadId }) => ({
-                unreadId: start === 'unread' && message ? message.id : unreadId,
+            const readSeq = start === 'unread' && message && conversation()?.readSeq;
+            update(visit, ({ unreadAfter }) => ({
+                unreadAfter: Number.isInteger(readSeq) ? readSeq : unreadAfter,
                 place: { visit, start, messageId: message?.id },
             }));
         }
@@ -80,10 +82,18 @@ export function useTimeline(conversationId, firstMessageId) {
         return close;
     }, [chat, conversationId, moves]);
 
+    const unreadId = useMemo(() => {
+        const { unreadAfter } = state;
+        if (unreadAfter === undefined || !timeline.messages.length) return undefined;
+        // Offline, the first unread message may be older than all that is on this device.
+        if (!covers(timeline, unreadAfter + 1)) return undefined;
+        return timeline.messages.find((it) => isUnread(it, userId, unreadAfter))?.id;
+    }, [timeline, state, userId]);
+
     const online = useOnline();
     const isStranded = Boolean(state.failure) && !timeline.messages.length;
     const retry = useCallback(() => isStranded && moves.showUnread(), [isStranded, moves]);
     useEffect(() => void (online && retry()), [online, retry]);
 
-    return { ...timeline, ...state, ...moves };
+    return { ...timeline, ...state, ...moves, unreadId };
 }
