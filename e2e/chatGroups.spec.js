@@ -25,7 +25,7 @@ test('groups: create, rename, picture, members, admins, announcements, history, 
     );
 
     await expect(text(maiPage, 'No chats yet')).toBeVisible();
-    await button(maiPage, 'New').click();
+    await button(maiPage, 'Start a chat').click();
     await tick(maiPage, 'Lan Trần');
     await tick(maiPage, 'Omar Haddad');
     await button(maiPage, 'New group').click();
@@ -134,7 +134,7 @@ test('the list: filters, pin, mute, mark unread, archive, previews and the badge
         await expect.poll(shown).toEqual(titles);
     }
 
-    await button(page, 'New').click();
+    await button(page, /^(New|Start a chat)$/).click();
     await tick(page, 'Tom Klein');
     await button(page, 'Start chat').click();
     await say(page, 'Hello *Tom*');

@@ -38,7 +38,7 @@ test('an admin issues two accounts, the three chat, and one shares a PDF that an
     const tom = await welcome('Tom Klein', 'tom');
 
     await tab(lan, 'Chats').click();
-    await button(lan, 'New').click();
+    await button(lan, 'Start a chat').click();
     for (const name of ['chief', 'Tom Klein']) await item(lan, name, 'checkbox').click();
     await button(lan, 'New group').click();
     await field(lan, 'Group name').fill('First day');

@@ -1,6 +1,8 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { MAX_MESSAGE_LENGTH } from '../../../domain/limits.js';
 import { countCharacters } from '../../../domain/text.js';
+import { confirm } from '../components/ui/confirm.js';
 import { counted } from '../utils/wording.js';
 import { useChat } from './useChat.js';
 import { useSendDocument } from './useSendDocument.js';
@@ -16,6 +18,16 @@ function lengthProblem(text) {
     return `A message can have at most ${limit}. Remove ${counted(excess, 'character')} to send it.`;
 }
 
+/** A draft keeps no files, and a photo that was just taken is nowhere else. */
+function useStagedFilesGuard(count, sending) {
+    const navigation = useNavigation();
+    usePreventRemove(count > 0, async ({ data }) => {
+        const title = `Discard ${counted(count, 'unsent attachment')}?`;
+        if (sending.current || (await confirm({ title, action: 'Discard', danger: true })))
+            navigation.dispatch(data.action);
+    });
+}
+
 /**
  * What is being written in a conversation. All but the staged attachments is in its saved draft:
  * `{text, replyToId?, asksConfirmation?, edit?: {id, key, text}}`. An edit leaves the rest as it
@@ -29,6 +41,7 @@ export function useComposer(conversation, onSend) {
     const [staged, setStaged] = useState(NOTHING_STAGED);
     const [refusal, setRefusal] = useState(null);
     const sending = useRef(false);
+    useStagedFilesGuard(staged.files.length, sending);
 
     const current = () => chat.getState().drafts[id] ?? NO_DRAFT;
     function change(changes) {

@@ -5,7 +5,7 @@ import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors } from '../../theme/index.js';
 import { Icon } from '../common/Icon.js';
 import { Type } from '../common/Type.js';
-import { eventText, markOf, summaryOf } from './summary.js';
+import { eventText, leftToRight, markOf, summaryOf } from './summary.js';
 
 const SENDING = { image: 'Sending photo…', file: 'Sending file…' };
 
@@ -27,7 +27,9 @@ function previewOf({ lastMessage, unsent, isGroup, othersReadSeq }, { draft, use
     if (kind === 'call' || deletedAt) return summary;
     if (senderId === userId)
         return { ...markOf(seq <= othersReadSeq ? 'read' : 'sent'), text: summary.text };
-    return isGroup ? { text: `${firstName(peopleById[senderId])}: ${summary.text}` } : summary;
+    return isGroup
+        ? { text: leftToRight(`${firstName(peopleById[senderId])}: ${summary.text}`) }
+        : summary;
 }
 
 /** The grey line of a chat: who is typing, a draft, what is unsent, or the last message. */

@@ -6,11 +6,11 @@ import { useConversation, useSenderName } from '../../hooks/useChat.js';
 import { usePerson } from '../../hooks/usePeople.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { briefTime } from '../../utils/dates.js';
-import { dotted } from '../../utils/wording.js';
 import { Type } from '../common/Type.js';
 import { Highlighted } from '../search/Highlighted.js';
 import { PersonAvatar } from '../ui/Avatar.js';
 import { Row } from '../ui/Row.js';
+import { leftToRight } from './summary.js';
 
 /** A function that opens a message where it stands in its conversation. */
 export function useShowInChat() {
@@ -24,6 +24,7 @@ export const MessageHit = ({ hit, namesChat, ...row }) => {
     const showInChat = useShowInChat();
     const { people, userId } = useWorkspace();
     const conversation = useConversation(hit.conversationId);
+    const sender = useSenderName(hit.senderId);
     const saysWhere =
         namesChat && conversation && (conversation.isGroup || hit.senderId === userId);
     const where = useStore(people, ({ byId }) => saysWhere && titleOf(conversation, byId));
@@ -31,7 +32,11 @@ export const MessageHit = ({ hit, namesChat, ...row }) => {
     return (
         <Row
             leading={<PersonAvatar person={usePerson(hit.senderId)} />}
-            title={dotted(useSenderName(hit.senderId), where)}
+            title={
+                where
+                    ? leftToRight(`${sender} ${conversation.isGroup ? 'in' : 'to'} ${where}`)
+                    : sender
+            }
             detail={
                 <Highlighted
                     text={hit.snippet}

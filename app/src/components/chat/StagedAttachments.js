@@ -10,11 +10,13 @@ import { AccessOffer } from './AccessOffer.js';
 
 const Chip = ({ file, onRemove }) => (
     <View style={styles.chip}>
-        {file.uri && fileKind(file) === 'image' ? (
-            <Image aria-hidden source={{ uri: file.uri }} style={styles.thumbnail} />
-        ) : (
+        <View>
+            {/* The icon shows where the picture cannot, such as HEIC in a browser. */}
             <FileIcon file={file} />
-        )}
+            {file.uri && fileKind(file) === 'image' && (
+                <Image aria-hidden source={{ uri: file.uri }} style={styles.thumbnail} />
+            )}
+        </View>
         <View style={styles.text}>
             <Type variant="label" lines={1}>
                 {file.name}
@@ -71,6 +73,6 @@ const styles = StyleSheet.create({
         borderRadius: radius.field,
         backgroundColor: colors.page,
     },
-    thumbnail: { width: 42, height: 42, borderRadius: radius.tile, backgroundColor: colors.border },
+    thumbnail: { position: 'absolute', inset: 0, borderRadius: radius.tile },
     text: { maxWidth: 150, marginLeft: 8 },
 });

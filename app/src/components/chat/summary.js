@@ -4,10 +4,15 @@ import { plainText } from '../../../../domain/markup.js';
 import { colors, tones } from '../../theme/index.js';
 import { nameOf } from '../../utils/wording.js';
 
+const STARTS_RIGHT_TO_LEFT = /^[\u0590-\u08ff]/;
+
 export const DELETED = 'Message deleted';
 
+/** Keeps a line of ours left to right when it starts with a name in Arabic or Hebrew script. */
+export const leftToRight = (line) => (STARTS_RIGHT_TO_LEFT.test(line) ? `\u200e${line}` : line);
+
 export const eventText = (message, peopleById) =>
-    describeEvent(message, (id) => nameOf(peopleById[id]));
+    leftToRight(describeEvent(message, (id) => nameOf(peopleById[id])));
 
 /** A message or a quote on one line, as `{text, icon?, tint?}`. */
 export function summaryOf({ kind, body, attachment, deleted, deletedAt }) {

@@ -106,7 +106,9 @@ export const ChatsScreen = ({ navigation }) => {
                         action: !isCounted && { title: 'Start a chat', onPress: goTo('NewChat') },
                     }}
                 />
-                <AddButton title="New" icon="pencil" onPress={goTo('NewChat')} />
+                {(isCounted || shown.length > 0) && (
+                    <AddButton title="New" icon="pencil" onPress={goTo('NewChat')} />
+                )}
             </ChatSearch>
             {showsMenu && (
                 <MenuSheet title="Chats" actions={menu} onClose={() => setShowsMenu(false)} />
