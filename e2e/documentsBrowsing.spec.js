@@ -51,6 +51,10 @@ test('browse: folders, sorting, grid, selecting several, rename, move, copy and 
     await expectListed(page, ['Báo cáo 报告', 'Dock.png']);
 
     await item(page, 'Báo cáo 报告').click();
+    await expectListed(page, ['Note 10.txt', 'Note 2.txt']);
+    await page.goBack();
+    await expectListed(page, ['Báo cáo 报告', 'Dock.png']);
+    await page.goForward();
     await choose(page, 'Note 2.txt', 'Rename');
     await field(page, 'Name').fill('note 10.TXT');
     await button(page, 'Rename').click();
@@ -127,6 +131,23 @@ test('D1: a name clash asks, and versions, activity and the trash keep everythin
     await expect(text(page, 'Nothing in the trash')).toBeVisible();
     await button(page, 'Back').click();
     await expectListed(page, ['Plan.txt']);
+
+    await test.step('one answer settles several clashes, and the trash is emptied', async () => {
+        await ana.addFile('Rota.txt', 'May');
+        await page.context().setOffline(true);
+        await upload(page, [textFile('Plan.txt', 'fifth'), textFile('Rota.txt', 'June')]);
+        await page.context().setOffline(false);
+        await page.getByRole('switch', { name: 'The same for 1 other' }).click();
+        await button(page, 'New version').click();
+        await expect(item(page, 'Plan.txt')).toContainText('Version 5');
+        await expect(item(page, 'Rota.txt')).toContainText('Version 2');
+
+        await choose(page, 'Rota.txt', 'Move to trash');
+        await chooseInMenu(page, 'Trash');
+        await button(page, 'Empty trash').click();
+        await button(page, 'Delete for good').click();
+        await expect(text(page, 'Nothing in the trash')).toBeVisible();
+    });
 });
 
 test('search finds names and contents by type and folder; offline, what is saved and kept', async ({

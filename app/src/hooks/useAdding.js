@@ -9,7 +9,7 @@ import { useWorkspace } from './useWorkspace.js';
 
 /**
  * Putting things in a location: `upload(picked, to?)`, whether it `takesFiles`, and if it takes
- * anything, its `main` button and the `first` one for when it is empty. `show` is that of a `useSheet`.
+ * anything, its `main` button. `show` is that of a `useSheet`.
  */
 export function useAdding({ location, folder, show, onQueued }) {
     const { documents } = useWorkspace();
@@ -54,10 +54,5 @@ export function useAdding({ location, folder, show, onQueued }) {
     };
 
     const main = takesFiles ? add : mayAdd('folder', location, folder, me) && newFolder;
-    const first = main && {
-        title: takesFiles ? 'Add files' : 'Create a folder',
-        kind: 'soft',
-        onPress: main.onPress,
-    };
-    return { upload, takesFiles, main, first };
+    return { upload, takesFiles, main };
 }

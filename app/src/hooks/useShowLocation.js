@@ -10,7 +10,7 @@ export function useShowLocation() {
     return (location) => {
         if (!isPlace(location))
             return navigation.navigate('Folder', { id: location }, { pop: true });
-        preferences.change({ location });
-        navigation.popTo('Tabs', { screen: 'Documents' });
+        preferences.change({ place: location });
+        navigation.popTo('Tabs', { screen: 'Documents', params: { screen: 'Place', pop: true } });
     };
 }

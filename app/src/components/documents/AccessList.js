@@ -25,9 +25,11 @@ function granteeName(grant, people, myId) {
     return `${grant.role === 'owner' ? 'Admins' : 'Members'} of ${title}`;
 }
 
-function reason({ role, inherited, from }) {
+function reason({ role, inherited, from }, item) {
     const source = from ? `the folder “${from.name}”` : 'a folder above';
-    if (role === 'owner') return inherited ? `Owns ${source}` : 'Owns this';
+    // What lies directly in My files inherits from a top that has no name.
+    if (role === 'owner')
+        return inherited && (from || item.place !== 'mine') ? `Owns ${source}` : 'Owns this';
     return inherited ? `From ${source}` : 'Shared directly';
 }
 
@@ -86,7 +88,7 @@ export const AccessList = ({ item, header }) => {
                 icon={grant.everyone ? 'office-building' : 'account-group'}
                 tone={grant.everyone ? 'cyan' : 'violet'}
                 detail={dotted(
-                    reason(grant),
+                    reason(grant, item),
                     members.length && counted(members.length, 'person', 'people'),
                 )}
                 trailing={

@@ -35,6 +35,8 @@ const LOST = {
     text: 'It was removed, or is no longer shared with you.',
 };
 
+const isEmpty = ({ items, loading, failure }) => !items.length && !loading && !failure;
+
 const MoreToCome = ({ failure }) =>
     failure ? (
         <Type variant="detail" muted center style={styles.more}>
@@ -44,8 +46,8 @@ const MoreToCome = ({ failure }) =>
         <Spinner />
     );
 
-/** A whole screen for one location. With `isTab` it has the places above it, and Back leads up. */
-export const DocumentBrowser = ({ location, onGo, isTab }) => {
+/** A whole screen for one location. With `isTab` it has the places above it. */
+export const DocumentBrowser = ({ location, onGo, onBack: onLeave, isTab }) => {
     const { preferences } = useWorkspace().documents;
     const grid = useStore(preferences, (state) => state.grid);
     const { folder, hasMore, failure, list } = useListing(location);
@@ -76,11 +78,12 @@ export const DocumentBrowser = ({ location, onGo, isTab }) => {
     const adding = useAdding({ location, folder, show: actions.show, onQueued: showUploads });
     const trouble = useUploadTrouble();
 
-    const above = trail.length ? trail[trail.length - 2]?.id : 'mine';
-    const goUp = isTab && above ? () => go(above) : undefined;
     const endSearch = isSearching ? clearSearch : undefined;
-    const onBack = selection.chosen ? selection.end : (endSearch ?? goUp);
+    const onBack = selection.chosen ? selection.end : (endSearch ?? onLeave);
     useBackButton(onBack);
+
+    // An empty list has a button of its own, which this one would cover on a small phone.
+    const showsAdd = adding.main && !selection.chosen && !isSearching && !isEmpty(list);
 
     const menu = {
         icon: 'dots-horizontal',
@@ -106,7 +109,7 @@ export const DocumentBrowser = ({ location, onGo, isTab }) => {
         ),
     };
     const contents = {
-        placeholder: { ...emptyLook(location), action: adding.first },
+        placeholder: { ...emptyLook(location), action: adding.main },
         ...(failure?.status === 404 && {
             failure: null,
             placeholder: {
@@ -147,7 +150,7 @@ export const DocumentBrowser = ({ location, onGo, isTab }) => {
                 />
             </DropZone>
             {selection.chosen && <SelectionBar items={selection.chosen} actions={actions} />}
-            {adding.main && !selection.chosen && !isSearching && <AddButton {...adding.main} />}
+            {showsAdd && <AddButton {...adding.main} />}
             {actions.sheet}
             {trouble.sheets}
         </Page>

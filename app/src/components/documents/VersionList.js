@@ -46,7 +46,11 @@ export const VersionList = ({ item: file, actions }) => {
                 icon={restoredFrom ? 'restore' : 'file-clock'}
                 tone={isCurrent ? 'primary' : 'neutral'}
                 title={restoredFrom ? `${name}, from version ${restoredFrom}` : name}
-                detail={`${nameOf(byId[createdById])}\n${dotted(dayAndTime(createdAt), byteSize(sizeBytes))}`}
+                detail={dotted(
+                    dayAndTime(createdAt),
+                    byteSize(sizeBytes),
+                    nameOf(byId[createdById]),
+                )}
                 trailing={isCurrent && <StatusBadge text="Current" tone="primary" />}
                 onPress={open}
                 control={<MenuButton item={{ name }} onPress={showMenu} />}

@@ -11,7 +11,11 @@ import { UploadsScreen } from '../../screens/documents/UploadsScreen.js';
 export const documentRoutes = [
     {
         name: 'Documents',
-        path: 'documents',
+        path: {
+            path: 'documents',
+            initialRouteName: 'Place',
+            screens: { Place: '', OpenFolder: ':id' },
+        },
         component: DocumentsScreen,
         tab: { position: 3, icon: 'folder-outline', activeIcon: 'folder' },
     },

@@ -2,10 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 const KEY = 'documents/preferences';
 
-/** How this person left the Documents tab. State: `{location, grid, order: {sort, direction}}`. */
+/** How this person left the Documents tab. State: `{place, grid, order: {sort, direction}}`. */
 export function createPreferences({ cache, lifecycle }) {
     const store = createStore(() => ({
-        location: 'mine',
+        place: 'mine',
         grid: false,
         order: { sort: 'name', direction: 'asc' },
     }));
