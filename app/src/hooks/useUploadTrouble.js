@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
-import { useStore } from 'zustand';
+import { create, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { NAME_TAKEN, STALE_VERSION } from '../../../domain/documents.js';
 import { ClashSheet } from '../components/documents/ClashSheet.js';
@@ -13,6 +12,10 @@ import { useWorkspace } from './useWorkspace.js';
 const isClash = (failure) => [NAME_TAKEN, STALE_VERSION].includes(failure?.code);
 const isOutOfReach = (failure) => ['NOT_FOUND', 'FORBIDDEN'].includes(failure?.code);
 
+// Shared by all screens, so that a question that was put off is not asked again in each folder.
+const usePostponed = create(() => ({ ids: [] }));
+const setPostponedIds = (ids) => usePostponed.setState({ ids });
+
 /**
  * `{sheets, retry}` for refused uploads. A clash is asked about at once. `retry(entry)` asks again,
  * or asks for another folder if the first is out of reach.
@@ -21,7 +24,7 @@ export function useUploadTrouble() {
     const { documents, transfers } = useWorkspace();
     const isFocused = useIsFocused();
     const [picker, show] = useSheet();
-    const [postponedIds, setPostponedIds] = useState([]);
+    const postponedIds = usePostponed(({ ids }) => ids);
     const clashes = useStore(
         transfers,
         useShallow(({ items }) =>

@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LiveCallBanner } from '../../components/calls/LiveCallBanner.js';
 import { ConversationBody } from '../../components/chat/ConversationBody.js';
 import { KnownConversation } from '../../components/chat/KnownConversation.js';
+import { AboveKeyboard } from '../../components/ui/AboveKeyboard.js';
 import { Page } from '../../components/ui/Page.js';
 import { useCallAction } from '../../hooks/useCallAction.js';
 import {
@@ -38,12 +36,7 @@ const ConversationPage = ({ conversation, navigation, children }) => {
 };
 
 export const ConversationScreen = ({ navigation, route: { params } }) => (
-    // The keyboard covers the home bar, for which the page already leaves room.
-    <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-useSafeAreaInsets().bottom}
-        style={styles.screen}
-    >
+    <AboveKeyboard>
         <KnownConversation id={params.id}>
             {(conversation) => (
                 <ConversationPage conversation={conversation} navigation={navigation}>
@@ -51,7 +44,5 @@ export const ConversationScreen = ({ navigation, route: { params } }) => (
                 </ConversationPage>
             )}
         </KnownConversation>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
 );
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });

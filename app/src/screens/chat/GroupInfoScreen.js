@@ -9,6 +9,7 @@ import { ActionButton } from '../../components/common/ActionButton.js';
 import { SearchBox } from '../../components/common/SearchBox.js';
 import { Type } from '../../components/common/Type.js';
 import { PersonRow } from '../../components/people/PeopleList.js';
+import { AboveKeyboard } from '../../components/ui/AboveKeyboard.js';
 import { StatusBadge } from '../../components/ui/Badges.js';
 import { Page } from '../../components/ui/Page.js';
 import { RecordList } from '../../components/ui/RecordList.js';
@@ -75,7 +76,6 @@ const GroupInfo = ({ conversation }) => {
                 items={useMembers(conversation, query)}
                 renderItem={renderMember}
                 placeholder={NO_MATCH}
-                automaticallyAdjustKeyboardInsets
             />
             {isAdding && (
                 <AddMembersSheet conversation={conversation} onClose={() => setIsAdding(false)} />
@@ -95,7 +95,9 @@ export const GroupInfoScreen = ({ route }) => (
     <KnownConversation id={route.params.id}>
         {(conversation) =>
             conversation.isGroup ? (
-                <GroupInfo conversation={conversation} />
+                <AboveKeyboard>
+                    <GroupInfo conversation={conversation} />
+                </AboveKeyboard>
             ) : (
                 <Page scroll title="Chat info">
                     <GroupHeading conversation={conversation} />

@@ -6,6 +6,7 @@ import { GroupRules } from '../../components/chat/GroupRules.js';
 import { ActionButton } from '../../components/common/ActionButton.js';
 import { FormField } from '../../components/common/FormField.js';
 import { SubmitButton } from '../../components/common/SubmitButton.js';
+import { AboveKeyboard } from '../../components/ui/AboveKeyboard.js';
 import { Card } from '../../components/ui/Card.js';
 import { Page } from '../../components/ui/Page.js';
 import { Sheet } from '../../components/ui/Sheet.js';
@@ -39,37 +40,39 @@ export const NewChatScreen = ({ navigation }) => {
     });
 
     return (
-        <Page title="New chat">
-            <ColleagueChooser include={isColleague} selection={selection}>
-                {ids.length === 1 && (
-                    <ActionButton title="Start chat" busy={starting} onPress={startDirect} />
-                )}
-                <ActionButton
-                    kind={ids.length === 1 ? 'soft' : 'primary'}
-                    title="New group"
-                    onPress={() => setIsNaming(true)}
-                />
-            </ColleagueChooser>
-            {isNaming && (
-                <Sheet title="New group" onClose={() => setIsNaming(false)}>
-                    <FormField
-                        form={form}
-                        name="title"
-                        label="Group name"
-                        hint={`You and ${counted(ids.length, 'colleague')}`}
-                        autoFocus
-                        onSubmitEditing={form.submit}
+        <AboveKeyboard>
+            <Page title="New chat">
+                <ColleagueChooser include={isColleague} selection={selection}>
+                    {ids.length === 1 && (
+                        <ActionButton title="Start chat" busy={starting} onPress={startDirect} />
+                    )}
+                    <ActionButton
+                        kind={ids.length === 1 ? 'soft' : 'primary'}
+                        title="New group"
+                        onPress={() => setIsNaming(true)}
                     />
-                    <Card flush>
-                        <GroupRules
-                            historyVisible={historyVisible}
-                            adminsOnly={adminsOnly}
-                            onChange={(rule) => form.setValue(...Object.entries(rule)[0])}
+                </ColleagueChooser>
+                {isNaming && (
+                    <Sheet title="New group" onClose={() => setIsNaming(false)}>
+                        <FormField
+                            form={form}
+                            name="title"
+                            label="Group name"
+                            hint={`You and ${counted(ids.length, 'colleague')}`}
+                            autoFocus
+                            onSubmitEditing={form.submit}
                         />
-                    </Card>
-                    <SubmitButton form={form} title="Create group" />
-                </Sheet>
-            )}
-        </Page>
+                        <Card flush>
+                            <GroupRules
+                                historyVisible={historyVisible}
+                                adminsOnly={adminsOnly}
+                                onChange={(rule) => form.setValue(...Object.entries(rule)[0])}
+                            />
+                        </Card>
+                        <SubmitButton form={form} title="Create group" />
+                    </Sheet>
+                )}
+            </Page>
+        </AboveKeyboard>
     );
 };
