@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Portal } from 'react-native-paper';
+import { BehindSheets } from '../components/ui/BehindSheets.js';
 import { ConfirmHost } from '../components/ui/confirm.js';
 import { CrashGuard } from '../components/ui/CrashGuard.js';
 import { colors } from '../theme/index.js';
@@ -37,18 +38,20 @@ const TabScreens = () => (
 export const WorkspaceNavigator = () => (
     <NavigationContainer theme={THEME} linking={linking} documentTitle={WINDOW_TITLE}>
         <Portal.Host>
-            <Stack.Navigator screenOptions={OWN_HEADER} screenLayout={guarded}>
-                <Stack.Screen name="Tabs" component={TabScreens} />
-                {stackScreens.map(({ name, component, options }) => (
-                    <Stack.Screen
-                        key={name}
-                        name={name}
-                        component={component}
-                        options={options}
-                        getId={({ params }) => params?.id}
-                    />
-                ))}
-            </Stack.Navigator>
+            <BehindSheets>
+                <Stack.Navigator screenOptions={OWN_HEADER} screenLayout={guarded}>
+                    <Stack.Screen name="Tabs" component={TabScreens} />
+                    {stackScreens.map(({ name, component, options }) => (
+                        <Stack.Screen
+                            key={name}
+                            name={name}
+                            component={component}
+                            options={options}
+                            getId={({ params }) => params?.id}
+                        />
+                    ))}
+                </Stack.Navigator>
+            </BehindSheets>
             {overlays.map((Overlay, index) => (
                 <Overlay key={index} />
             ))}

@@ -16,6 +16,7 @@ import { colors, space } from '../../theme/index.js';
 import { RoundButton } from '../common/RoundButton.js';
 import { Type } from '../common/Type.js';
 import { AboveKeyboard } from './AboveKeyboard.js';
+import { useCovering } from './BehindSheets.js';
 import { CrashGuard } from './CrashGuard.js';
 
 // A portal's content is outside its screen, so a sheet hands the screen on to those inside it.
@@ -41,6 +42,7 @@ export const Sheet = ({ title, onClose, flush, tall, children }) => {
     const insets = useSafeAreaInsets();
     const screen = use(ScreenContext) ?? use(NavigationContext);
     const isShown = useIsUncovered(screen);
+    useCovering(isShown);
     // Taking the button anew would take it from a sheet above this one.
     const close = useSteadyCallback(() => onClose());
     useEffect(() => (isShown ? takeBackButton(close) : undefined), [isShown, close]);

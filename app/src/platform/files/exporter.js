@@ -1,4 +1,4 @@
-import { copyFile } from '@dr.pogodin/react-native-fs';
+import { copyFile, stat } from '@dr.pogodin/react-native-fs';
 import { errorCodes, saveDocuments } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import { newPassingPlace, placeOf, uriOf } from './places.js';
@@ -27,7 +27,9 @@ export const exporter = {
         const options = { sourceUris, fileName: asFileName(name), mimeType: mime, copy: true };
         try {
             const [{ error }] = await saveDocuments(options);
-            if (error) throw new Error(`The file could not be saved: ${error}`);
+            // Android reports an empty file as a failure to copy, though it has made the file.
+            if (error && (await stat(placeOf(path))).size)
+                throw new Error(`The file could not be saved: ${error}`);
             return true;
         } catch (error) {
             if (error.code === errorCodes.OPERATION_CANCELED) return false;

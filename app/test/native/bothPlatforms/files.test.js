@@ -188,6 +188,10 @@ describe('handing a file to the device', () => {
         expect(await exporter.save('me/a.bin', file)).toBe(false);
         RNDocumentPicker.writeDocuments.mockResolvedValue([{ error: 'No space' }]);
         await expect(exporter.save('me/a.bin', file)).rejects.toThrow('No space');
+
+        await store('me/empty.bin', '');
+        RNDocumentPicker.writeDocuments.mockResolvedValue([{ error: 'No data was copied' }]);
+        expect(await exporter.save('me/empty.bin', file)).toBe(true);
     });
 
     test.each([

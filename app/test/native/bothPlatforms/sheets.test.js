@@ -5,6 +5,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SearchBox } from '../../../src/components/common/SearchBox.js';
+import { BehindSheets } from '../../../src/components/ui/BehindSheets.js';
 import { Sheet } from '../../../src/components/ui/Sheet.js';
 
 const show = (element) => render(element, { wrapper: PaperProvider });
@@ -62,6 +63,20 @@ test('sheets make way for a screen that opens over their own, as a ringing call 
     expect(screen.getByLabelText('Search')).toHaveDisplayValue('Hợp');
     takers.at(-1)();
     expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a screen reader cannot reach the screen behind a sheet', () => {
+    const page = (isOpen) => (
+        <BehindSheets>
+            <SearchBox label="Search" value="" onChange={() => {}} />
+            {isOpen && <Sheet title="Open" onClose={() => {}} />}
+        </BehindSheets>
+    );
+    const hidden = { includeHiddenElements: true };
+    show(page(true));
+    expect(screen.getByLabelText('Search', hidden)).not.toBeVisible();
+    screen.rerender(page(false));
+    expect(screen.getByLabelText('Search')).toBeVisible();
 });
 
 test('a sheet that throws can be closed', async () => {
