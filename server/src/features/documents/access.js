@@ -29,16 +29,9 @@ const isHeld = (actor) => sql`"grants"."grantee" in (
     union all select 'admins:' || "conversationId" from "conversationMembers"
         where "userId" = ${actor.id} and "isAdmin")`;
 
-function selectGrants(db, role) {
-    const enough = ROLES.filter((held) => hasRole(held, role));
-    return db
-        .selectFrom('grants')
-        .select('grants.itemId')
-        .$if(role !== 'viewer', (query) => query.where('grants.role', 'in', enough));
-}
-
 /** A subquery of the items on which the actor holds a grant. */
-export const grantedItems = (db, actor) => selectGrants(db, 'viewer').where(isHeld(actor));
+export const grantedItems = (db, actor) =>
+    db.selectFrom('grants').select('grants.itemId').where(isHeld(actor));
 
 /** A subquery of the folders at or below `tops`, which is a subquery or a list of ids. */
 export const foldersUnder = (db, tops) =>
@@ -47,20 +40,30 @@ export const foldersUnder = (db, tops) =>
         .select('folderAncestors.folderId')
         .where('folderAncestors.ancestorId', 'in', tops);
 
-const foldersAbove = sql`select "ancestorId" from "folderAncestors"
-    where "folderId" = "documents"."parentId"`;
-
-// Starts from the item's few grants. Without the coalesce, both databases start from the actor's.
-const holdsAnyOf = (db, actor, role, items) =>
-    sql`exists ${selectGrants(db, role)
-        .where('grants.itemId', 'in', sql`(${items})`)
+/** Whether the actor holds one of `grants`, a query of an item's, with this role or a stronger. */
+function holdsAny(grants, actor, role) {
+    const enough = ROLES.filter((held) => hasRole(held, role));
+    // Without the coalesce, both databases would start from all the grants that the actor holds.
+    return sql`exists ${grants
+        .select('grants.itemId')
+        .where('grants.role', 'in', enough)
         .where(sql`coalesce(${isHeld(actor)}, false)`)}`;
+}
+
+export function isInGrantedFolder(db, actor, role = 'viewer') {
+    const above = db
+        .selectFrom('folderAncestors')
+        .crossJoin('grants')
+        .whereRef('folderAncestors.folderId', '=', 'documents.parentId')
+        .whereRef('grants.itemId', '=', 'folderAncestors.ancestorId');
+    return holdsAny(above, actor, role);
+}
 
 /** The rule as a condition on a row of `documents`, whether or not it is in the trash. */
-export const isGranted = (db, actor, role) =>
-    holdsAnyOf(db, actor, role, sql`select "documents"."id" union all ${foldersAbove}`);
-
-export const isInGrantedFolder = (db, actor) => holdsAnyOf(db, actor, 'viewer', foldersAbove);
+export function isGranted(db, actor, role) {
+    const own = db.selectFrom('grants').whereRef('grants.itemId', '=', 'documents.id');
+    return sql`(${isInGrantedFolder(db, actor, role)} or ${holdsAny(own, actor, role)})`;
+}
 
 /** A row of `documents` that is not in the trash, by itself or with a folder above it. */
 export const isLive = () => sql`(not "documents"."inTrash"

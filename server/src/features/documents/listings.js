@@ -1,5 +1,6 @@
 import { COMPANY_TOP } from '../../../../domain/documents.js';
 import { invalid } from '../../../../domain/errors.js';
+import { isAmong } from '../../infra/database/dialect.js';
 import { selectPage } from '../../infra/database/paging.js';
 import { now } from '../../infra/ids.js';
 import { findFiles } from '../files/access.js';
@@ -33,8 +34,16 @@ const PLACES = {
     // What was shared with the actor and is reached through no other place or shared folder.
     async shared(db, actor) {
         const companyTop = await findAnchored(db, companyAnchor(actor.companyId));
-        return among(db, grantedItems(db, actor))
-            .where('documents.id', 'not in', fixedItems(db, actor))
+        // As a list, since PostgreSQL would read every document to join them with a subquery.
+        const shares = await grantedItems(db, actor).except(fixedItems(db, actor)).execute();
+        return selectItems(db)
+            .where(
+                isAmong(
+                    db,
+                    'documents.id',
+                    shares.map(({ itemId }) => itemId),
+                ),
+            )
             .where((eb) => eb.not(isInGrantedFolder(db, actor)))
             .where('parentId', 'is distinct from', companyTop ?? '')
             .where(isLive());
