@@ -41,6 +41,8 @@ test('attachments: several with a caption, scaled down, queued offline, cancelle
             await photo('front.jpg', 4000, 3000),
             await photo('side.jpg', 300, 400),
         ]);
+        await button(maiPage, 'Back').click();
+        await button(maiPage.getByRole('dialog', { name: /^Discard 2 unsent/ }), 'Cancel').click();
         await say(maiPage, 'Pallet 14');
         await expect(picture(bubble(lanPage, 'Pallet 14'), 'front.jpg')).toBeAttached();
         await expect(button(lanPage, 'Open photo side.jpg')).toBeInViewport({ ratio: 1 });

@@ -65,6 +65,7 @@ test('pictures, text, CSV and Office files are shown, and again offline', async 
     );
     const notes = await add('Notes.html', '<script>alert(1)</script>\nĐà Nẵng');
     const table = await add('Stock.csv', 'Item;Count\n"Pallet; blue";14\n');
+    const legacy = await add('Menu.txt', Buffer.from('Café', 'latin1'));
     const letter = await add('Letter.docx', await wordFile('Dear colleagues'));
     const contract = await add('Contract.pdf', await clausesPdf(2));
     const unopened = await add('Unopened.txt', 'not yet');
@@ -75,6 +76,7 @@ test('pictures, text, CSV and Office files are shown, and again offline', async 
         [photo, image],
         [notes, text(page, '<script>alert(1)</script>')],
         [table, text(page, 'Pallet; blue', { exact: true })],
+        [legacy, text(page, 'This file is not UTF-8 text')],
         [letter, text(page, 'Dear colleagues')],
         [contract, pagesOf(page).getByText('Clause 1')],
     ];

@@ -108,6 +108,9 @@ export function useTimelineScroll(props) {
                     loaded = true;
                     // Offline, the first unread message may not be on this device.
                     if (start === 'unread') hasSkipped = hasUnreadAbove([]);
+                    // A list that fits its window stops short of the space under its last row.
+                    if (start === 'unread' && measure(list.current, latest.current.rows).isAtEnd)
+                        follow(true);
                     holdEnd();
                 },
                 onLayout: holdEnd,
