@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useDocumentReply } from '../../hooks/useDocumentReads.js';
+import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { isFolder } from '../../stores/documents/locations.js';
 import { colors, radius, space } from '../../theme/index.js';
 import { Touch } from '../common/Touch.js';
@@ -10,7 +12,10 @@ import { Thumbnail } from './ItemTile.js';
 
 const FileTrail = ({ file, onGo }) => {
     const { reply } = useDocumentReply(`/files/${file.id}/path`);
-    return <Breadcrumbs trail={trailFrom(file.place, reply?.items)} onGo={onGo} />;
+    const { listings } = useWorkspace().documents;
+    const saved = useStore(listings, ({ byLocation }) => byLocation[file.folderId]?.folder);
+    const folders = reply?.items ?? (saved && [...saved.path, saved]);
+    return <Breadcrumbs trail={trailFrom(file.place, folders)} onGo={onGo} />;
 };
 
 /** What an item is, and where. */

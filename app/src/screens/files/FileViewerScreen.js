@@ -72,11 +72,12 @@ const OpenFile = ({ file, onDetails }) => {
 };
 
 const Viewer = ({ id, version, onDetails }) => {
+    const { documents } = useWorkspace();
     const { file, failure, retry } = useFileRecord(id, version);
     if (file) return <OpenFile file={file} onDetails={onDetails} />;
     const reason = failure ? <FailurePlaceholder failure={failure} onRetry={retry} /> : <Spinner />;
     return (
-        <Page title="File">
+        <Page title={(failure?.code === OFFLINE && documents.findSaved(id)?.name) || 'File'}>
             {failure?.code === OFFLINE ? (
                 // A photo that was seen in a chat but never opened is here in small.
                 <StoredImage
