@@ -11,7 +11,7 @@ const handle = (label) =>
         .regex(/^[\p{L}\p{N}._@+-]*$/u, `${label} can have letters, digits and . _ @ + - only`);
 
 const anyPassword = z.string('Enter your password').min(1, 'Enter your password').max(1000);
-export const newPassword = z
+const newPassword = z
     .string('Enter a password')
     .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
     .max(200, 'Use at most 200 characters');

@@ -11,7 +11,7 @@ export const MAX_WATCHED_DOCUMENTS = 100;
 const QUOTE_LENGTH = 200;
 
 export const messageText = text('A message', { max: MAX_MESSAGE_LENGTH, required: false });
-export const groupTitle = text('Group name', { max: 120 });
+const groupTitle = text('Group name', { max: 120 });
 export const streamNumber = z.int().min(0);
 
 export const TOO_MANY_MEMBERS = `A group can have at most ${MAX_GROUP_SIZE.toLocaleString('en-US')} members`;

@@ -36,10 +36,8 @@ export function numberedName(name, number, kind = 'file') {
     return [...stem].slice(0, MAX_NAME_LENGTH - ending.length).join('') + ending;
 }
 
-export const folderName = fileName;
-
 export const newFolder = z.object({
-    name: folderName,
+    name: fileName,
     parentId: id.nullish(),
     onClash: onClash.optional(),
     ...queuedWriteFields,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, queuedWriteFields, text } from './fields.js';
 import { MAX_NAME_LENGTH, MAX_UPLOAD_BYTES } from './limits.js';
 
-export const PURPOSES = ['document', 'chat', 'request', 'post', 'avatar', 'selfie', 'signature'];
+const PURPOSES = ['document', 'chat', 'request', 'post', 'avatar', 'selfie', 'signature'];
 
 export const UPLOAD_GONE = 'UPLOAD_GONE';
 export const UPLOAD_INCOMPLETE = 'UPLOAD_INCOMPLETE';

@@ -5,7 +5,7 @@ import { plainNumber, ungrouped } from './typedNumbers.js';
 
 export const REQUEST_TYPES = ['leave', 'expense', 'overtime', 'other'];
 export const REQUEST_STATUSES = ['draft', 'pending', 'approved', 'rejected', 'withdrawn'];
-export const MAX_REQUEST_FILES = 10;
+const MAX_REQUEST_FILES = 10;
 const MAX_REQUEST_DAYS = 366;
 
 const AMOUNT_RULE = 'Enter an amount greater than 0 with at most 2 decimals, like 12.50';

@@ -18,3 +18,9 @@ export function toRefusal(error, log) {
         ? new Refusal(507, 'DISK_FULL', "The server's disk is full. Tell your admin.")
         : new Refusal(500, 'SERVER_ERROR', 'Something went wrong on the server. Try again.');
 }
+
+/** The same for a socket, where no HTTP status travels beside it. */
+export function toSocketError(error, log) {
+    const refusal = toRefusal(error, log);
+    return { ...refusal.toJSON(), status: refusal.status };
+}

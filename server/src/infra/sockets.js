@@ -1,6 +1,6 @@
 import { parseInput, tooFast, unavailable } from '../../../domain/errors.js';
 import { companyRoom, sessionRoom, userRoom } from './realtime.js';
-import { toRefusal } from './refusals.js';
+import { toSocketError } from './refusals.js';
 
 const MAX_SOCKETS_PER_PERSON = 30;
 
@@ -19,8 +19,7 @@ export function serveSockets(app, { realtime, hooks, rateLimit, log }, identify)
             rateLimit(socket.data.actor.id);
             return (await handler(socket.data.actor, parseInput(schema, input), socket)) ?? {};
         } catch (error) {
-            const refusal = toRefusal(error, log);
-            return { error: { ...refusal.toJSON(), status: refusal.status } };
+            return { error: toSocketError(error, log) };
         }
     }
 
@@ -39,9 +38,8 @@ export function serveSockets(app, { realtime, hooks, rateLimit, log }, identify)
             socket.data.actor = actor;
             next();
         } catch (error) {
-            const refusal = toRefusal(error, log);
-            const data = { ...refusal.toJSON(), status: refusal.status };
-            next(Object.assign(new Error(refusal.message), { data }));
+            const data = toSocketError(error, log);
+            next(Object.assign(new Error(data.message), { data }));
         }
     });
     io.on('connection', (socket) => {

@@ -15,10 +15,11 @@ async function openAgainst(t, statuses) {
         response.writeHead(statuses.shift()).end();
     });
     await once(store.listen(0, '127.0.0.1'), 'listening');
+    t.after(() => store.close());
     const { settings, remove } = await scratchInstallation({});
     const S3_ENDPOINT = `http://127.0.0.1:${store.address().port}`;
     const blobs = await openBlobStore({ ...settings, ...S3_KEYS, S3_ENDPOINT, S3_BUCKET: 'files' });
-    t.after(() => Promise.all([blobs.close(), store.close(), remove()]));
+    t.after(() => Promise.all([blobs.close(), remove()]));
     return { blobs, written };
 }
 

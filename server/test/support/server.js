@@ -45,5 +45,3 @@ export async function startTestServer(extraSettings) {
     };
     return server;
 }
-
-export { scratchInstallation };

@@ -120,7 +120,7 @@ export async function startRedis() {
     });
 }
 
-export async function startS3() {
+async function startS3() {
     const folder = scratchFolder('s3');
     const credentials = [{ accessKey: S3_KEYS.S3_ACCESS_KEY, secretKey: S3_KEYS.S3_SECRET_KEY }];
     const identities = [

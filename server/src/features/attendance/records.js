@@ -86,21 +86,12 @@ export async function listTeamDay({ db }, actor, { date, ...paging }) {
     return { ...page, items: userIds.map((id) => ({ id, record: records.get(id) ?? null })) };
 }
 
-const recordsWithSelfies = (db, fileIds) =>
-    db
-        .selectFrom('attendance')
-        .select(['userId', 'checkInPhotoId', 'checkOutPhotoId'])
-        .where((eb) => eb.or(PUNCHES.map((name) => isAmong(db, `${name}PhotoId`, fileIds))))
-        .execute();
-
 export async function maySeeSelfie(db, actor, file) {
     if (file.purpose !== 'selfie') return false;
-    const [record] = await recordsWithSelfies(db, [file.id]);
+    const record = await db
+        .selectFrom('attendance')
+        .select('userId')
+        .where((eb) => eb.or(PUNCHES.map((name) => eb(`${name}PhotoId`, '=', file.id))))
+        .executeTakeFirst();
     return Boolean(record) && maySee(db, actor, record.userId);
-}
-
-export async function selfiesInUse(db, fileIds) {
-    const records = await recordsWithSelfies(db, fileIds);
-    const used = new Set(records.flatMap((row) => [row.checkInPhotoId, row.checkOutPhotoId]));
-    return fileIds.filter((id) => used.has(id));
 }

@@ -1,5 +1,5 @@
-import { createHash } from 'node:crypto';
 import { referencedBlobs } from '../../infra/blobs/references.js';
+import { sha256Of } from '../../infra/blobs/sha256Of.js';
 import { startProgress } from '../../infra/progress.js';
 
 const AT_ONCE = 8;
@@ -32,9 +32,4 @@ async function readEach(blobs, hashes, hashOf) {
 export const copyBlobs = (from, to, hashes) =>
     readEach(from, hashes, async (stream) => (await to.put(stream)).sha256);
 
-export const rehashBlobs = (blobs, hashes) =>
-    readEach(blobs, hashes, async (stream) => {
-        const hash = createHash('sha256');
-        for await (const chunk of stream) hash.update(chunk);
-        return hash.digest('hex');
-    });
+export const rehashBlobs = (blobs, hashes) => readEach(blobs, hashes, sha256Of);

@@ -1,6 +1,6 @@
 import { Refusal } from '../../../../domain/errors.js';
 import { newId } from '../../infra/ids.js';
-import { toRefusal } from '../../infra/refusals.js';
+import { toSocketError } from '../../infra/refusals.js';
 import { selectLiveCalls } from './access.js';
 
 const hostLost = () =>
@@ -25,8 +25,7 @@ export function createHost({ db, log, realtime: { io }, settings }) {
         try {
             reply({ result: forwarder[step](input) });
         } catch (error) {
-            const refusal = toRefusal(error, log);
-            reply({ error: { ...refusal.toJSON(), status: refusal.status } });
+            reply({ error: toSocketError(error, log) });
         }
     }
 

@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { MAX_WATCHED_DOCUMENTS } from '../../../../domain/chat.js';
 import { id as idField } from '../../../../domain/fields.js';
-import { isAmong } from '../../infra/database/dialect.js';
 import { findFiles, requireAttachable } from '../files/access.js';
+import { keepFilesNamedIn } from '../files/sweep.js';
 import { addSyncSource } from '../sync/pull.js';
 import { selectMemberships, selectVisibleMessages } from './access.js';
 
@@ -40,18 +40,6 @@ async function isReadableThroughChat(db, actor, file) {
     );
 }
 
-async function attachedIds(db, fileIds) {
-    const using = (table, column) =>
-        db
-            .selectFrom(table)
-            .select(`${column} as id`)
-            .where(isAmong(db, column, fileIds));
-    const rows = await using('messages', 'attachmentId')
-        .union(using('conversations', 'pictureId'))
-        .execute();
-    return rows.map(({ id }) => id);
-}
-
 const cardStamps = z
     .record(idField, z.string())
     .refine((stamps) => Object.keys(stamps).length <= MAX_WATCHED_DOCUMENTS);
@@ -76,7 +64,8 @@ async function pullCards(context, actor, from) {
 
 export function setUpAttachments(context) {
     context.hooks.add('file:readable', isReadableThroughChat);
-    context.hooks.add('files:inUse', attachedIds);
+    keepFilesNamedIn(context, 'messages', 'attachmentId');
+    keepFilesNamedIn(context, 'conversations', 'pictureId');
     addSyncSource(context, 'chatDocuments', cardStamps, (actor, from) =>
         pullCards(context, actor, from),
     );

@@ -64,7 +64,6 @@ export async function mark({ realtime }, tx, row, changes, event, details) {
 async function replaceWording(context, tx, row, changes) {
     await tx.deleteFrom('confirmations').where('messageId', '=', row.id).execute();
     await revise(context, tx, row, changes);
-    await context.hooks.run('message:withdrawn', tx, [row.id]);
     await context.messageBacklog.add(tx, 'revised', [row.id]);
 }
 

@@ -10,6 +10,7 @@ import {
     streamNumber,
 } from '../../../../domain/chat.js';
 import { id, idParams, instant, pageQuery, queuedWriteFields } from '../../../../domain/fields.js';
+import { FOREIGN_CURSOR } from '../../infra/database/paging.js';
 import { confirmMessage, describeReceipts, remindOfMessage } from './confirmations.js';
 import { changeGroup, startConversation } from './conversations.js';
 import { getMessage, listMedia, listMessages } from './history.js';
@@ -26,7 +27,7 @@ const historyQuery = pageQuery.extend({
     around: seqInQuery,
     cursor: z
         .string()
-        .regex(/^(before|after):\d{1,15}$/, 'This cursor is not from this list')
+        .regex(/^(before|after):\d{1,15}$/, FOREIGN_CURSOR)
         .transform((cursor) => cursor.split(':'))
         .transform(([direction, seq]) => ({ [direction]: Number(seq) }))
         .optional(),

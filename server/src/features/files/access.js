@@ -1,6 +1,5 @@
 import { hasRole } from '../../../../domain/documents.js';
 import { forbidden, invalid, notFound } from '../../../../domain/errors.js';
-import { isAmong } from '../../infra/database/dialect.js';
 import { now } from '../../infra/ids.js';
 import { asOfVersion, selectFiles, toFile } from './records.js';
 
@@ -73,11 +72,8 @@ export async function requireAttachable(context, tx, actor, fileId, purposes, fi
     return file;
 }
 
-export async function avatarsAmong(db, fileIds) {
-    const users = await db
-        .selectFrom('users')
-        .select('avatarId')
-        .where(isAmong(db, 'avatarId', fileIds))
-        .execute();
-    return users.map(({ avatarId }) => avatarId);
+export async function isShownAsAvatar(db, _actor, file) {
+    if (file.purpose !== 'avatar') return false;
+    const showing = db.selectFrom('users').select('id').where('avatarId', '=', file.id).limit(1);
+    return Boolean(await showing.executeTakeFirst());
 }

@@ -1,7 +1,7 @@
 import { openBlobStore } from '../../infra/blobs/open.js';
 import { spareBlob } from '../../infra/blobs/sweep.js';
-import { avatarsAmong } from './access.js';
-import { sweepStorage } from './sweep.js';
+import { isShownAsAvatar } from './access.js';
+import { keepFilesNamedIn, sweepStorage } from './sweep.js';
 
 export async function setup(context) {
     const { db, hooks, jobs, settings } = context;
@@ -11,12 +11,8 @@ export async function setup(context) {
     hooks.add('blobs:references', { table: 'fileVersions', column: 'sha256' });
     hooks.add('blobs:references', { table: 'uploads', column: 'sha256' });
 
-    hooks.add('files:inUse', avatarsAmong);
-    hooks.add(
-        'file:readable',
-        async (db, _actor, file) =>
-            file.purpose === 'avatar' && (await avatarsAmong(db, [file.id])).length > 0,
-    );
+    keepFilesNamedIn(context, 'users', 'avatarId');
+    hooks.add('file:readable', isShownAsAvatar);
 
     jobs.every('sweep-storage', 6 * 3_600_000, () => sweepStorage(context));
 }

@@ -1,6 +1,7 @@
 import { sweepSpool } from '../../infra/blobs/spool.js';
 import { sweepBlobs } from '../../infra/blobs/sweep.js';
 import { locked } from '../../infra/database/dialect.js';
+import { namedBy } from '../../infra/database/namedBy.js';
 import { inTransaction } from '../../infra/database/transaction.js';
 import { now } from '../../infra/ids.js';
 import { removeFiles } from './store.js';
@@ -9,6 +10,11 @@ import { discardUpload, findUpload, uploadOfPart } from './uploads.js';
 // A phone may be offline for days between sending bytes and sending what they are attached to.
 const KEEP_UNUSED_MS = 7 * 24 * 3_600_000;
 const BATCH = 500;
+
+/** Spares from the sweep each file whose id is in this column. */
+export function keepFilesNamedIn({ hooks }, table, column) {
+    hooks.add('files:inUse', (db, ids) => namedBy(db, [{ table, column }], ids));
+}
 
 async function sweepUploads(context) {
     const { blobs, db } = context;

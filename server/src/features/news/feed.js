@@ -58,8 +58,3 @@ export async function maySeePostImage(db, actor, file) {
     const showing = selectVisible(db, actor).where('imageId', '=', file.id).limit(1);
     return Boolean(await showing.executeTakeFirst());
 }
-
-export async function postImagesInUse(db, fileIds) {
-    const used = db.selectFrom('posts').select('imageId');
-    return (await used.where(isAmong(db, 'imageId', fileIds)).execute()).map((row) => row.imageId);
-}

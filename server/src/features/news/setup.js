@@ -1,6 +1,7 @@
 import { allowCommentsOn } from '../comments/comments.js';
+import { keepFilesNamedIn } from '../files/sweep.js';
 import { syncRecords } from '../sync/records.js';
-import { announcePost, findPosts, getPost, maySeePostImage, postImagesInUse } from './feed.js';
+import { announcePost, findPosts, getPost, maySeePostImage } from './feed.js';
 
 export function setup(context) {
     syncRecords(context, 'post', findPosts);
@@ -10,5 +11,5 @@ export function setup(context) {
         announce: (tx, post) => announcePost(context, tx, post),
     });
     context.hooks.add('file:readable', maySeePostImage);
-    context.hooks.add('files:inUse', postImagesInUse);
+    keepFilesNamedIn(context, 'posts', 'imageId');
 }

@@ -88,8 +88,3 @@ export async function maySeeAttachment(db, actor, file) {
     const visible = selectVisible(db, actor).where('id', 'in', holders).limit(1);
     return Boolean(await visible.executeTakeFirst());
 }
-
-export async function attachmentsInUse(db, fileIds) {
-    const used = db.selectFrom('requestFiles').select('fileId');
-    return (await used.where(isAmong(db, 'fileId', fileIds)).execute()).map((row) => row.fileId);
-}

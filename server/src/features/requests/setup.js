@@ -1,12 +1,7 @@
 import { allowCommentsOn } from '../comments/comments.js';
+import { keepFilesNamedIn } from '../files/sweep.js';
 import { syncRecords } from '../sync/records.js';
-import {
-    announceRequest,
-    attachmentsInUse,
-    findRequests,
-    getRequest,
-    maySeeAttachment,
-} from './access.js';
+import { announceRequest, findRequests, getRequest, maySeeAttachment } from './access.js';
 import { replaceDisabledApprovers } from './steps.js';
 
 export function setup(context) {
@@ -18,7 +13,7 @@ export function setup(context) {
         announce: (tx, request) => announceRequest(context, tx, request),
     });
     hooks.add('file:readable', maySeeAttachment);
-    hooks.add('files:inUse', attachmentsInUse);
+    keepFilesNamedIn(context, 'requestFiles', 'fileId');
     // Any change may free a step that nobody could take: a new admin, or a manager for the leaver.
     hooks.add('account:changed', (tx, { after }) =>
         replaceDisabledApprovers(context, tx, after.companyId),

@@ -26,15 +26,6 @@ export async function refuseIfSignedCopy(db, fileId) {
     if (flow) throw conflict('A signed copy cannot be changed. Upload this as a new file.');
 }
 
-export async function savedAmong(db, fileIds) {
-    const rows = await db
-        .selectFrom('savedSignatures')
-        .selectAll()
-        .where(isAmong(db, 'signatureImageId', fileIds))
-        .execute();
-    return rows.map(({ signatureImageId }) => signatureImageId);
-}
-
 /** A flow that ended before anyone signed goes with its file. */
 export async function removeFlowsOf(context, tx, fileIds) {
     const flows = await selectLent(tx, fileIds).selectAll('signatureFlows').execute();

@@ -1,7 +1,8 @@
+import { keepFilesNamedIn } from '../files/sweep.js';
 import { syncRecords } from '../sync/records.js';
 import { flowsForDevice, versionsLent } from './access.js';
 import { endFlowsNeeding } from './ending.js';
-import { keptAmong, refuseIfSignedCopy, removeFlowsOf, savedAmong } from './keeping.js';
+import { keptAmong, refuseIfSignedCopy, removeFlowsOf } from './keeping.js';
 import { destroySignatures, findSavedSignature } from './savedSignatures.js';
 import { noteFlow, openFlowsOfFile } from './steps.js';
 
@@ -14,7 +15,7 @@ export function setup(context) {
     hooks.add('document:replacing', refuseIfSignedCopy);
     hooks.add('documents:kept', keptAmong);
     hooks.add('files:inUse', keptAmong);
-    hooks.add('files:inUse', savedAmong);
+    keepFilesNamedIn(context, 'savedSignatures', 'signatureImageId');
     hooks.add('files:removing', (tx, fileIds) => removeFlowsOf(context, tx, fileIds));
     hooks.add('file:versionAdded', async (tx, { id, version }) => {
         if (version > 1)

@@ -37,7 +37,6 @@ export function openFolderObjects({ DATA_DIR }) {
             const handle = await open(pathOf(key));
             return handle.createReadStream({ ...range, highWaterMark: BUFFER_BYTES });
         },
-        has: (key) => stat(pathOf(key)).then(() => true, unlessMissing(false)),
         remove: (key) => rm(pathOf(key), { force: true }),
         async *list(prefix) {
             for (const name of await readdir(pathOf(prefix)).catch(unlessMissing([]))) {

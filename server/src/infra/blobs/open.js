@@ -43,7 +43,6 @@ export async function openBlobStore(settings, { beforePut } = {}) {
         /** `range` is `{start, end}`, both included. Rejects with the code ENOENT if missing. */
         read,
         readAll: async (sha256) => Buffer.concat(await (await read(sha256)).toArray()),
-        has: (sha256) => objects.has(blobKey(sha256)),
         remove: (sha256) => objects.remove(blobKey(sha256)),
         async *list() {
             for await (const { key, sizeBytes } of objects.list('blobs')) {

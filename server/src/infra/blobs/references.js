@@ -1,20 +1,6 @@
-import { isAmong } from '../database/dialect.js';
+import { namedBy } from '../database/namedBy.js';
 
 const BATCH = 1000;
-
-async function namedBy(db, columns, hashes) {
-    const named = new Set();
-    for (const { table, column } of columns) {
-        const rows = await db
-            .selectFrom(table)
-            .select(`${column} as sha256`)
-            .distinct()
-            .where(isAmong(db, column, hashes))
-            .execute();
-        for (const { sha256 } of rows) named.add(sha256);
-    }
-    return named;
-}
 
 /** Which of these hashes some row names. Features declare the columns as `blobs:references`. */
 export const referencedAmong = ({ db, hooks }, hashes) =>

@@ -24,6 +24,7 @@ export async function openS3Objects(settings) {
     const Bucket = settings.S3_BUCKET;
     const client = new S3({
         endpoint: settings.S3_ENDPOINT,
+        // With none, the SDK would ask a cloud's metadata service.
         region: settings.S3_REGION ?? 'us-east-1',
         credentials: {
             accessKeyId: settings.S3_ACCESS_KEY,
@@ -72,11 +73,6 @@ export async function openS3Objects(settings) {
                 throw isMissing(error) ? Object.assign(error, { code: 'ENOENT' }) : error;
             }
         },
-        has: (Key) =>
-            client.headObject({ Bucket, Key }).then(
-                () => true,
-                (error) => (isMissing(error) ? false : Promise.reject(error)),
-            ),
         remove: (Key) => client.deleteObject({ Bucket, Key }),
         async *list(prefix) {
             const pages = paginateListObjectsV2({ client }, { Bucket, Prefix: `${prefix}/` });

@@ -14,9 +14,6 @@ export const isAmong = (db, column, values) =>
         ? sql`${sql.ref(column)} = any(${values})`
         : sql`${sql.ref(column)} in (select value from json_each(${values}))`;
 
-export const isUniqueViolation = ({ code }) =>
-    ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(code);
-
 /** Splits rows so that an insert stays under both databases' limit on parameters. */
 export function inChunks(rows, size = 500) {
     return Array.from({ length: Math.ceil(rows.length / size) }, (_, index) =>

@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
 import { invalid } from '../../../../domain/errors.js';
 
+export const FOREIGN_CURSOR = 'This cursor is not from this list';
+export const foreignCursor = () => invalid(FOREIGN_CURSOR, 'cursor');
+
 const nameInRow = (column) => column.split('.').at(-1);
 
 function readCursor(cursor, columns) {
@@ -13,7 +16,7 @@ function readCursor(cursor, columns) {
     } catch {
         // Refused below, like any other cursor that is not ours.
     }
-    throw invalid('This cursor is not from this list', 'cursor');
+    throw foreignCursor();
 }
 
 /**

@@ -43,11 +43,8 @@ export function createWorkerPool({ size, timeLimitMs, memoryLimitMb }) {
             stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
         });
         // So that chat does not wait for a core while files are being read.
-        if (child.pid)
-            setPriority(
-                child.pid,
-                Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL),
-            );
+        const priority = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
+        if (child.pid) setPriority(child.pid, priority);
         children.add(child);
         return child.on('exit', () => retire(child)).on('error', () => retire(child));
     }
