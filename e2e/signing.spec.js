@@ -48,12 +48,12 @@ test('check 9: the second of three signers waits for the first, and then signs',
     const [flow] = await owner.list('/signature-flows');
     await signAs(signers[0], flow);
     const pages = ben.frameLocator('iframe[title="PDF pages"]');
-    await expect(pages.getByText('Your signature')).toBeVisible();
+    await expect(pages.getByText('Sign here')).toBeVisible();
     const sheet = pages.locator('.page');
     const { width, height } = await sheet.boundingBox();
     await sheet.click({ position: { x: width / 2, y: height / 2 } });
     await expect
-        .poll(async () => (await pages.getByText('Your signature').boundingBox()).x)
+        .poll(async () => (await pages.getByText('Sign here').boundingBox()).x)
         .toBeGreaterThan(width * 0.35);
 
     await button(ben, 'Sign').click();

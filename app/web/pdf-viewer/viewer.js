@@ -72,7 +72,7 @@ function zoom({ factor, origin = [container.clientWidth / 2, container.clientHei
 }
 
 const marker = document.createElement('div');
-Object.assign(marker, { className: 'marker', textContent: 'Your signature' });
+Object.assign(marker, { className: 'marker', textContent: 'Sign here' });
 let markedPlace = null;
 
 function drawMarker() {

@@ -8,6 +8,8 @@ export const Type = ({ variant = 'body', muted, color, center, lines, style, ...
         style={[
             textStyles[variant],
             { color: color ?? (muted ? colors.textSecondary : colors.text) },
+            // A right-to-left title would otherwise sit at the far side from its detail line.
+            lines === 1 && { textAlign: 'left' },
             center && { textAlign: 'center' },
             style,
         ]}

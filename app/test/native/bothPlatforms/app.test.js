@@ -50,7 +50,8 @@ const RECORDS = {
     'request-signatures': 'GET /files/:id',
 };
 
-function addressOf({ name, path }) {
+function addressOf({ name, path: config }) {
+    const path = config.path ?? config;
     return path.replace(/:\w+\??/g, () => {
         const id = sample.ids[RECORDS[path.split('/')[0]]];
         if (!id) throw new Error(`Add the record that ${name} shows to RECORDS`);

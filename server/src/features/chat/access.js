@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { forbidden, invalid, notFound } from '../../../../domain/errors.js';
 import { isAmong, locked } from '../../infra/database/dialect.js';
 import { numbersByKey } from '../../infra/database/numbersByKey.js';
@@ -51,12 +52,12 @@ export function requireGroupAdmin(membership) {
 /**
  * The one rule for messages: current members see those after their history limit. It only filters
  * what the query found. Left the choice, SQLite starts from the member and reads all their history;
- * it keeps the order of a cross join.
+ * it keeps the order of a cross join. PostgreSQL does the same unless the id is an expression.
  */
 const onlyVisible = (query, actor) =>
     query
         .crossJoin('conversationMembers')
-        .whereRef('conversationMembers.conversationId', '=', 'messages.conversationId')
+        .where('conversationMembers.conversationId', '=', sql`messages."conversationId" || ''`)
         .where('conversationMembers.userId', '=', actor.id)
         .whereRef('messages.seq', '>', 'conversationMembers.visibleAfterSeq');
 
