@@ -29,11 +29,12 @@ function load(os) {
     };
     native.NotifeeApiModule.getConstants = () => ({ ANDROID_API_LEVEL: 35 });
     Object.assign(NativeModules, native);
-    const { callAdapters } = require('../../src/platform/calls/index.js');
+    const { callAudio } = require('../../src/platform/calls/callAudio.js');
+    const { ringer } = require('../../src/platform/calls/ringer.js');
     require('react-native-webrtc/lib/commonjs/Logger').default.enable('');
     const report = (pcId, connectionState) =>
         DeviceEventEmitter.emit('peerConnectionStateChanged', { pcId, connectionState });
-    return { ...native, ...callAdapters, report };
+    return { ...native, callAudio, ringer, report };
 }
 
 test('the offer is answered with the microphone and no outside server; only the newest link reports', async () => {

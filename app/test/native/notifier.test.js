@@ -32,7 +32,7 @@ function load(os, initialNotification = null) {
     const eventOf = (type, data) => ({ type, detail: { notification: { data } } });
     return {
         native,
-        notifier: require('../../src/platform/calls/notifier.js').notifier,
+        notifier: require('../../src/platform/notifications/notifier.js').notifier,
         inFront: (...event) => DeviceEventEmitter.emit(EVENT, eventOf(...event)),
         inBackground: (...event) => tasks.get(EVENT)()(eventOf(...event)),
     };

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { TimeInput } from '../../src/platform/calls/TimeInput.js';
+import { TimeInput } from '../../src/platform/inputs/TimeInput.js';
 
 const HALF_PAST_SIX = new Date(2020, 0, 15, 6, 30);
 

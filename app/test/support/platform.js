@@ -1,7 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { testCallAdapters } from './adapters/calls.js';
 import { testFileAdapters } from './adapters/files.js';
-import { testWorkAdapters } from './adapters/work.js';
 
 function memoryDisk(values) {
     return {
@@ -52,7 +51,6 @@ export function createTestPlatform(serverUrl, { clockSkewMs = 0 } = {}) {
         },
         ...testFileAdapters(),
         ...testCallAdapters(),
-        ...testWorkAdapters(),
 
         setInFront: (value) => signals.emit('foreground', (inFront = value)),
         announceNetwork: (hasNetwork) => signals.emit('network', hasNetwork),

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { useCompanyClock } from '../../hooks/useCompany.js';
-import { DatePicker } from '../../platform/work/DatePicker.js';
+import { DatePicker } from '../../platform/inputs/DatePicker.js';
 import { PickerField } from './PickerField.js';
 
 /**

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { permissions } from '../../platform/files/permissions.js';
+import { permissions } from '../../platform/permissions.js';
 import { confirm } from '../ui/confirm.js';
 import { CameraSession } from './CameraSession.js';
 import { openSettings } from './openSettings.js';

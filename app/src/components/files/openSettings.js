@@ -1,4 +1,4 @@
-import { permissions } from '../../platform/files/permissions.js';
+import { permissions } from '../../platform/permissions.js';
 import { toast } from '../ui/toast.js';
 
 /** The action of an "Open settings" button. */

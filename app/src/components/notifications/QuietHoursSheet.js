@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { quietHours } from '../../../../domain/notifications.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import { TimeInput } from '../../platform/calls/TimeInput.js';
+import { TimeInput } from '../../platform/inputs/TimeInput.js';
 import { Labelled } from '../common/Labelled.js';
 import { SubmitButton } from '../common/SubmitButton.js';
 import { Sheet } from '../ui/Sheet.js';

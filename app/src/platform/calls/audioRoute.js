@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import notifee, { AndroidForegroundServiceType, AndroidImportance } from 'react-native-notify-kit';
-import { display } from './notifier.js';
+import { display } from '../notifications/notifier.js';
 
 // Android takes the microphone from an app in the background, unless a service like this runs.
 // iOS needs only the audio background mode.

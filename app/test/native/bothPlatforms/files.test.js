@@ -1,13 +1,16 @@
+import { exporter } from '../../../src/platform/files/exporter.js';
+import { localFiles } from '../../../src/platform/files/localFiles.js';
+import { pickers } from '../../../src/platform/files/pickers.js';
+import { wire } from '../../../src/platform/files/wire.js';
+import { permissions } from '../../../src/platform/permissions.js';
 import { answerPermission, native } from '../support/nativeModules.js';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import http from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { fileAdapters } from '../../../src/platform/files/index.js';
 import { filesOnPhone, folders, leaveInCache } from '../support/fileModules.js';
 
-const { exporter, localFiles, permissions, pickers, wire } = fileAdapters;
 const { RNDocumentPicker, ImagePicker, RNShare, RNPermissions } = native;
 const CANCELLED = Object.assign(new Error('user canceled'), { code: 'OPERATION_CANCELED' });
 

@@ -1,8 +1,8 @@
 import { native } from '../support/nativeModules.js';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { DatePicker } from '../../../src/platform/work/DatePicker.js';
-import { locator } from '../../../src/platform/work/locator.js';
+import { DatePicker } from '../../../src/platform/inputs/DatePicker.js';
+import { locator } from '../../../src/platform/locator.js';
 
 const { RNCGeolocation: gps, RNCDatePicker: dialog } = native;
 

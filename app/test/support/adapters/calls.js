@@ -1,5 +1,5 @@
 import { answerTo } from '../../../../server/test/support/sdp.js';
-import { createPresses } from '../../../src/platform/calls/presses.js';
+import { createPresses } from '../../../src/platform/notifications/presses.js';
 
 function testNotifier() {
     const presses = createPresses();

@@ -1,3 +1,0 @@
-import { locator } from './locator.js';
-
-export const workAdapters = { locator };
