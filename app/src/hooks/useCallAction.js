@@ -15,7 +15,7 @@ export const useLiveCall = (conversationId) =>
     );
 
 /** `useAction` for going into a call, where a refused microphone offers the way to the settings. */
-export const useCallEntry = (enter) =>
+const useCallEntry = (enter) =>
     useAction(() =>
         enter().catch((error) => {
             if (error.code !== MICROPHONE_DENIED) throw error;

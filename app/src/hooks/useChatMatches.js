@@ -1,16 +1,15 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { titleOf } from '../../../domain/chatText.js';
 import { matchesTerms, queryTerms } from '../../../domain/search.js';
 import { useChat } from './useChat.js';
-import { usePeople } from './usePeople.js';
+import { usePeople, usePeopleById } from './usePeople.js';
 import { useWorkspace } from './useWorkspace.js';
 
 /** The chats whose name fits `query`, and the colleagues who fit it and have no chat yet. */
 export function useChatMatches(query) {
-    const { people, userId } = useWorkspace();
+    const { userId } = useWorkspace();
     const list = useChat((state) => state.list);
-    const peopleById = useStore(people, ({ byId }) => byId);
+    const peopleById = usePeopleById();
     const fitting = usePeople(query);
 
     return useMemo(() => {

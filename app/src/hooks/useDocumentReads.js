@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
-import { isTemporary } from '../../../domain/errors.js';
+import { useFetched } from './useFetched.js';
 import { usePagedList } from './usePagedList.js';
 import { useSteadyCallback } from './useSteadyCallback.js';
 import { useWorkspace } from './useWorkspace.js';
@@ -17,28 +17,9 @@ export function useDocumentList(url, params) {
     return list;
 }
 
-/**
- * `{reply, failure, retry}` of a GET, repeated when any document changes. `findSaved()` gives what
- * to show until the server answers.
- */
+/** `useFetched` for a GET, repeated when any document changes. */
 export function useDocumentReply(url, findSaved) {
     const { http } = useWorkspace();
-    const changeCount = useChangeCount();
-    const [tries, setTries] = useState(0);
-    const [outcome, setOutcome] = useState(() => ({ reply: findSaved?.() }));
-
-    useEffect(() => {
-        let isWanted = true;
-        http.get(url).then(
-            (reply) => isWanted && setOutcome({ reply }),
-            (failure) =>
-                isWanted &&
-                setOutcome(({ reply }) =>
-                    reply && isTemporary(failure) ? { reply } : { failure },
-                ),
-        );
-        return () => void (isWanted = false);
-    }, [http, url, changeCount, tries]);
-
-    return { ...outcome, retry: () => setTries(tries + 1) };
+    const load = useCallback(() => http.get(url), [http, url]);
+    return useFetched(load, useChangeCount(), findSaved);
 }

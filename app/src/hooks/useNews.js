@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { POSTS_ON_DEVICE } from '../../../domain/news.js';
 import { POST_LIKE, withQueuedLikes } from '../stores/work/news.js';
+import { newestFirst } from '../utils/newestFirst.js';
 import { usePagedList } from './usePagedList.js';
 import { useQueued, useRecord, useRecords } from './useRecords.js';
 import { useSyncStatus } from './useSyncStatus.js';
@@ -19,7 +20,7 @@ export function useFeed() {
     const items = useMemo(() => {
         const byId = new Map([...older.items, ...held].map((post) => [post.id, post]));
         return [...byId.values()]
-            .sort((a, b) => (a.id < b.id ? 1 : -1))
+            .sort(newestFirst)
             .map((post) => withQueuedLikes(post, queued, userId));
     }, [held, older.items, queued, userId]);
     return { ...useSyncStatus(news), items, onEndReached: older.onEndReached };

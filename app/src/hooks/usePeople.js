@@ -3,13 +3,15 @@ import { useStore } from 'zustand';
 import { foldText } from '../../../domain/text.js';
 import { useWorkspace } from './useWorkspace.js';
 
+export const usePeopleById = () => useStore(useWorkspace().people, ({ byId }) => byId);
+
 export const usePerson = (id) => useStore(useWorkspace().people, ({ byId }) => byId[id]);
 
 export const useMe = () => usePerson(useWorkspace().userId);
 
 /** Everyone in the company by name, leavers included, who matches each word of `query`. */
 export function usePeople(query = '') {
-    const byId = useStore(useWorkspace().people, (state) => state.byId);
+    const byId = usePeopleById();
     const entries = useMemo(
         () =>
             Object.values(byId)

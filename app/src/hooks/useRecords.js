@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { newestFirst } from '../utils/newestFirst.js';
 import { useOnline, useWorkspace } from './useWorkspace.js';
 
 const NOTHING = {};
@@ -8,7 +9,7 @@ const NOTHING = {};
 /** All that a synced store holds, newest first. */
 export function useRecords(store) {
     const byId = useStore(store, (state) => state.byId);
-    return useMemo(() => Object.values(byId).sort((a, b) => (a.id < b.id ? 1 : -1)), [byId]);
+    return useMemo(() => Object.values(byId).sort(newestFirst), [byId]);
 }
 
 /**

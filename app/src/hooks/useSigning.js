@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import { isTurnOf } from '../../../domain/signing.js';
+import { newestFirst } from '../utils/newestFirst.js';
 import { usePagedList } from './usePagedList.js';
 import { useWorkspace } from './useWorkspace.js';
 
@@ -28,7 +29,7 @@ export function useFileFlow({ id, mime }) {
         (flows) =>
             flows
                 .filter((flow) => flow.fileId === id || flow.signedFileId === id)
-                .sort((a, b) => (a.id < b.id ? 1 : -1))[0],
+                .sort(newestFirst)[0],
     );
     return items[0] ?? held;
 }

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
+import { usePeopleById } from './usePeople.js';
 import { useWorkspace } from './useWorkspace.js';
 
 /** The set of ids of everyone below the signed-in person. An employee has no team. */
 export function useTeam() {
-    const { people, userId } = useWorkspace();
-    const byId = useStore(people, (state) => state.byId);
+    const { userId } = useWorkspace();
+    const byId = usePeopleById();
 
     return useMemo(() => {
         if (byId[userId].role === 'employee') return new Set();

@@ -2,6 +2,15 @@ import { createStore } from 'zustand/vanilla';
 import { isTemporary, Refusal } from '../../../domain/errors.js';
 import { backoffMs } from '../utils/backoff.js';
 import { newKey } from '../utils/keys.js';
+import { readJson } from '../utils/storedJson.js';
+import { createTurns } from '../utils/turns.js';
+
+/** What lets the server take a queued write once, and date it despite the device's clock. */
+export const stampOf = ({ id, madeAt }, device) => ({
+    idempotencyKey: id,
+    deviceTime: madeAt,
+    deviceNow: new Date(device.now()).toISOString(),
+});
 
 /**
  * Writes that wait for the server, sent one at a time in the order made. State: `{items}`, each
@@ -14,6 +23,7 @@ import { newKey } from '../utils/keys.js';
 export function createOutbox({ disk, device }) {
     const store = createStore(() => ({ items: [] }));
     const types = new Map();
+    const { inTurn, settled } = createTurns();
     let lastOrder = 0;
     let running = false;
     let draining = null;
@@ -21,20 +31,13 @@ export function createOutbox({ disk, device }) {
     let failures = 0;
     let timer;
 
-    let diskTurn = Promise.resolve();
-    function inTurn(work) {
-        const done = diskTurn.then(work);
-        diskTurn = done.catch(() => {});
-        return done;
-    }
-
     const items = () => store.getState().items;
     function show(list) {
         lastOrder = list.reduce((last, { order }) => Math.max(last, order), lastOrder);
         store.setState({ items: list.sort((a, b) => a.order - b.order) });
     }
     const others = (id) => items().filter((item) => item.id !== id);
-    const readItem = async (id) => JSON.parse((await disk.getItem(id)) ?? 'null');
+    const readItem = (id) => readJson(disk, id);
 
     async function save(item) {
         await disk.setItem(item.id, JSON.stringify(item));
@@ -79,11 +82,7 @@ export function createOutbox({ disk, device }) {
     async function deliver({ id, type }) {
         const item = await inTurn(() => readItem(id));
         if (!item) return remove(id);
-        const stamp = {
-            idempotencyKey: id,
-            deviceTime: item.madeAt,
-            deviceNow: new Date(device.now()).toISOString(),
-        };
+        const stamp = stampOf(item, device);
         try {
             await types.get(type).send(item.payload, stamp, item);
         } catch (error) {
@@ -152,7 +151,7 @@ export function createOutbox({ disk, device }) {
         stop() {
             running = false;
             clearTimeout(timer);
-            return diskTurn;
+            return settled();
         },
     };
 }

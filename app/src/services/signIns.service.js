@@ -1,11 +1,12 @@
 import { isTemporary } from '../../../domain/errors.js';
+import { readJson } from '../utils/storedJson.js';
 import { createTransport } from './http.service.js';
 
 /** What the device keeps of its sign-in. The refresh token goes to the keychain. */
 export function createSignIns({ storage, secrets }) {
     const disk = storage.open('device');
     const parse = (json) => JSON.parse(json ?? 'null');
-    const read = async (key) => parse(await disk.getItem(key));
+    const read = (key) => readJson(disk, key);
     const write = (key, value) => disk.setItem(key, JSON.stringify(value));
 
     const readAccounts = async () => (await read('accounts')) ?? [];

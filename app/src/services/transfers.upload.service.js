@@ -1,10 +1,12 @@
 import { tooLarge } from '../../../domain/errors.js';
+import { HASH_MISMATCH, UPLOAD_GONE, UPLOAD_INCOMPLETE } from '../../../domain/files.js';
 import { MAX_UPLOAD_BYTES } from '../../../domain/limits.js';
 import { byteSize } from '../utils/wording.js';
+import { stampOf } from './outbox.service.js';
 import { stopIfCancelled } from './transfers.link.service.js';
 import { createTus } from './transfers.tus.service.js';
 
-const NEEDS_SENDING_AGAIN = ['UPLOAD_GONE', 'UPLOAD_INCOMPLETE', 'HASH_MISMATCH'];
+const NEEDS_SENDING_AGAIN = [UPLOAD_GONE, UPLOAD_INCOMPLETE, HASH_MISMATCH];
 
 /** The refusal of a picked file that is too large to upload, or null. */
 export const sizeRefusal = ({ name, sizeBytes }) =>
@@ -19,14 +21,7 @@ export function createUploader({ platform: { localFiles, device }, http }, { vau
     function record({ id, name, madeAt, sha256, target }, uploadId) {
         const { fileId, bytesOnly, ...details } = target;
         if (bytesOnly) return undefined;
-        const body = {
-            ...details,
-            uploadId,
-            sha256,
-            idempotencyKey: id,
-            deviceTime: madeAt,
-            deviceNow: new Date(device.now()).toISOString(),
-        };
+        const body = { ...details, uploadId, sha256, ...stampOf({ id, madeAt }, device) };
         return fileId
             ? http.post(`/files/${fileId}/versions`, body)
             : http.post('/files', { name, ...body });

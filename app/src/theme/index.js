@@ -31,6 +31,13 @@ export const space = { page: 16, gap: 12 };
 export const radius = { tile: 10, field: 12, card: 16, pill: 20 };
 export const TOUCH_SIZE = 44;
 
+export const fieldFrame = {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.field,
+    backgroundColor: colors.card,
+};
+
 export const shadows = {
     card: { boxShadow: '0 1px 3px rgba(17, 24, 39, 0.08)' },
     raised: { boxShadow: '0 4px 12px rgba(17, 24, 39, 0.2)' },

@@ -27,3 +27,8 @@ export function nameOf(person) {
     if (!person) return 'Someone';
     return person.active ? person.fullName : `${person.fullName} (inactive)`;
 }
+
+export function cutShort(text, length) {
+    const letters = [...text];
+    return letters.length > length ? `${letters.slice(0, length).join('')}…` : text;
+}

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { describeCall, isLive } from '../../../../domain/calls.js';
 import { titleOf } from '../../../../domain/chatText.js';
 import { useCalls } from '../../hooks/useCallAction.js';
+import { usePeopleById } from '../../hooks/usePeople.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors } from '../../theme/index.js';
 import { dotted, nameOf } from '../../utils/wording.js';
@@ -27,8 +28,8 @@ function statusOf({ call, own, isRinging, isGroup, caller }) {
 
 /** Who the call is with, how it stands, and who is in it. */
 export const CallSummary = ({ call, own }) => {
-    const { chat, people, userId } = useWorkspace();
-    const byId = useStore(people, (state) => state.byId);
+    const { chat, userId } = useWorkspace();
+    const byId = usePeopleById();
     const conversation = useStore(chat, ({ conversations }) => conversations[call.conversationId]);
     const isRinging = useCalls(({ incomingId }) => incomingId === call.id);
     const { id, isGroup, pictureId, peerId = call.startedBy } = conversation ?? {};

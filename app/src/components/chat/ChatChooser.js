@@ -5,14 +5,14 @@ import { postingBar } from '../../hooks/useChat.js';
 import { useChatMatches } from '../../hooks/useChatMatches.js';
 import { useSelection } from '../../hooks/useSelection.js';
 import { useOnline, useWorkspace } from '../../hooks/useWorkspace.js';
-import { colors, space } from '../../theme/index.js';
+import { space } from '../../theme/index.js';
 import { counted } from '../../utils/wording.js';
 import { ActionButton } from '../common/ActionButton.js';
-import { Icon } from '../common/Icon.js';
 import { SearchBox } from '../common/SearchBox.js';
 import { PersonRow } from '../people/PeopleList.js';
 import { RecordList } from '../ui/RecordList.js';
 import { Sheet } from '../ui/Sheet.js';
+import { Tick } from '../ui/Tick.js';
 import { toast } from '../ui/toast.js';
 import { ChoosableChat } from './ConversationPicker.js';
 
@@ -58,12 +58,7 @@ export const ChatChooser = ({ title, onSend, onClose, children }) => {
             role: 'checkbox',
             'aria-checked': checked,
             onPress: () => toggle(item),
-            trailing: (
-                <Icon
-                    name={checked ? 'check-circle' : 'circle-outline'}
-                    color={checked ? colors.primary : colors.textSecondary}
-                />
-            ),
+            trailing: <Tick checked={checked} />,
         };
         if (item.person) return <PersonRow person={item.person} {...checkbox} />;
         return <ChoosableChat conversation={item.conversation} {...checkbox} />;

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { useStore } from 'zustand';
 import { firstName, useChat, useTypingLine } from '../../hooks/useChat.js';
+import { usePeopleById } from '../../hooks/usePeople.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors } from '../../theme/index.js';
 import { Icon } from '../common/Icon.js';
@@ -34,8 +34,8 @@ function previewOf({ lastMessage, unsent, isGroup, othersReadSeq }, { draft, use
 
 /** The grey line of a chat: who is typing, a draft, what is unsent, or the last message. */
 export const ConversationPreview = ({ conversation }) => {
-    const { people, userId } = useWorkspace();
-    const peopleById = useStore(people, ({ byId }) => byId);
+    const { userId } = useWorkspace();
+    const peopleById = usePeopleById();
     const draft = useChat(({ drafts }) => drafts[conversation.id]?.text?.trim());
     const typing = useTypingLine(conversation);
     const { icon, tint, label, warning, text } = typing

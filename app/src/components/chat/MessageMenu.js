@@ -8,6 +8,7 @@ import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { copyText } from '../../platform/clipboard.js';
 import { space } from '../../theme/index.js';
 import { dayAndTime } from '../../utils/dates.js';
+import { cutShort } from '../../utils/wording.js';
 import { confirm } from '../ui/confirm.js';
 import { MenuSheet } from '../ui/MenuSheet.js';
 import { toast } from '../ui/toast.js';
@@ -18,9 +19,7 @@ import { summaryOf } from './summary.js';
 const TASK_TITLE_LENGTH = 80;
 
 function taskFrom(message) {
-    const letters = [...summaryOf(message).text];
-    const isCut = letters.length > TASK_TITLE_LENGTH;
-    const title = letters.slice(0, TASK_TITLE_LENGTH).join('') + (isCut ? '…' : '');
+    const title = cutShort(summaryOf(message).text, TASK_TITLE_LENGTH);
     return { title, ...(title !== message.body && { description: message.body }) };
 }
 

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, TOUCH_SIZE } from '../../theme/index.js';
+import { colors, fieldFrame, TOUCH_SIZE } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Labelled } from './Labelled.js';
 import { Touch } from './Touch.js';
@@ -55,10 +55,7 @@ const styles = StyleSheet.create({
         gap: 2,
         alignItems: 'center',
         justifyContent: 'center',
-        borderWidth: 1,
-        borderColor: colors.border,
-        borderRadius: radius.field,
-        backgroundColor: colors.card,
+        ...fieldFrame,
     },
     chosen: { borderColor: colors.primary, backgroundColor: colors.primaryPale },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, tones } from '../../theme/index.js';
+import { colors, fieldFrame, tones } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Labelled } from './Labelled.js';
 import { RoundButton } from './RoundButton.js';
@@ -30,10 +30,7 @@ export const PickerField = ({ label, icon, text, placeholder, error, hint, onPre
 const styles = StyleSheet.create({
     box: {
         flexDirection: 'row',
-        borderWidth: 1,
-        borderColor: colors.border,
-        borderRadius: radius.field,
-        backgroundColor: colors.card,
+        ...fieldFrame,
     },
     invalid: { borderColor: tones.error.tint },
     value: {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fontFamily, radius, tones } from '../../theme/index.js';
+import { colors, fieldFrame, fontFamily, tones } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 
 /** An outlined text input, with an optional icon before it and a control after it. */
@@ -33,10 +33,7 @@ const styles = StyleSheet.create({
     box: {
         flexDirection: 'row',
         alignItems: 'center',
-        borderWidth: 1,
-        borderColor: colors.border,
-        borderRadius: radius.field,
-        backgroundColor: colors.card,
+        ...fieldFrame,
     },
     focused: { borderColor: colors.primary },
     invalid: { borderColor: tones.error.tint },

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { useDocumentList } from '../../hooks/useDocumentReads.js';
+import { usePeopleById } from '../../hooks/usePeople.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { routeOf } from '../../stores/documents/locations.js';
@@ -72,8 +72,8 @@ const GrantMenu = ({ item, grant, name, members, onClose }) => {
 
 /** Everyone with access to an item, and the grant or folder that it comes from. */
 export const AccessList = ({ item, header }) => {
-    const { people, userId } = useWorkspace();
-    const byId = useStore(people, (state) => state.byId);
+    const { userId } = useWorkspace();
+    const byId = usePeopleById();
     const grants = useDocumentList(`${routeOf(item)}/grants`);
     const [sheet, show] = useSheet();
 

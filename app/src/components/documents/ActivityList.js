@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useDocumentList } from '../../hooks/useDocumentReads.js';
-import { useWorkspace } from '../../hooks/useWorkspace.js';
+import { usePeopleById } from '../../hooks/usePeople.js';
 import { routeOf } from '../../stores/documents/locations.js';
 import { dayAndTime } from '../../utils/dates.js';
 import { nameOf } from '../../utils/wording.js';
@@ -34,7 +33,7 @@ const DEEDS = {
 };
 
 const DeedList = ({ url, describe, ...list }) => {
-    const people = useStore(useWorkspace().people, ({ byId }) => byId);
+    const people = usePeopleById();
 
     function renderEntry(entry) {
         const person = people[entry.actorId ?? entry.userId];

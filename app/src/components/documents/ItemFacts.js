@@ -11,7 +11,7 @@ import { Icon } from '../common/Icon.js';
 import { Type } from '../common/Type.js';
 import { StatusBadge } from '../ui/Badges.js';
 
-export function sizeOf(item) {
+function sizeOf(item) {
     if (!isFolder(item)) return byteSize(item.sizeBytes);
     return item.itemCount ? counted(item.itemCount, 'item') : 'Empty';
 }

@@ -1,8 +1,8 @@
 import { colors } from '../../theme/index.js';
-import { Icon } from '../common/Icon.js';
 import { RoundButton } from '../common/RoundButton.js';
 import { Highlighted } from '../search/Highlighted.js';
 import { Row } from '../ui/Row.js';
+import { Tick } from '../ui/Tick.js';
 import { ItemFacts } from './ItemFacts.js';
 import { ItemIcon } from './ItemIcon.js';
 
@@ -12,13 +12,6 @@ export const MenuButton = ({ item, onPress }) => (
         icon="dots-vertical"
         label={`Actions for ${item.name}`}
         onPress={onPress}
-    />
-);
-
-export const Tick = ({ checked }) => (
-    <Icon
-        name={checked ? 'check-circle' : 'circle-outline'}
-        color={checked ? colors.primary : colors.textSecondary}
     />
 );
 

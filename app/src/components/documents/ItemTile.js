@@ -6,9 +6,10 @@ import { Touch } from '../common/Touch.js';
 import { Type } from '../common/Type.js';
 import { StoredImage } from '../files/StoredImage.js';
 import { Card } from '../ui/Card.js';
+import { Tick } from '../ui/Tick.js';
 import { ItemFacts } from './ItemFacts.js';
 import { ItemIcon } from './ItemIcon.js';
-import { choosingProps, MenuButton, Tick } from './ItemRow.js';
+import { choosingProps, MenuButton } from './ItemRow.js';
 
 const hasThumbnail = (item) =>
     !isFolder(item) && item.processing !== 'failed' && ['pdf', 'image'].includes(fileKind(item));

@@ -1,12 +1,11 @@
-import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction.js';
 import { useOnline, useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors } from '../../theme/index.js';
 import { counted } from '../../utils/wording.js';
-import { RoundButton } from '../common/RoundButton.js';
 import { Type } from '../common/Type.js';
 import { Meter } from '../files/Meter.js';
 import { TransferRow } from '../files/TransferRow.js';
+import { UploadControls } from '../files/UploadControls.js';
 import { confirm } from '../ui/confirm.js';
 import { Row } from '../ui/Row.js';
 
@@ -41,23 +40,13 @@ const ScanRow = ({ entry: { scan, failure }, onRetry }) => {
                 </>
             }
             control={
-                <View style={styles.buttons}>
-                    {failure && (
-                        <RoundButton
-                            kind="plain"
-                            icon="refresh"
-                            color={colors.primary}
-                            label={`Retry ${name}`}
-                            onPress={retry}
-                        />
-                    )}
-                    <RoundButton
-                        kind="plain"
-                        icon="close"
-                        label={`Discard ${name}`}
-                        onPress={cancel}
-                    />
-                </View>
+                <UploadControls
+                    name={name}
+                    failure={failure}
+                    cancelLabel={`Discard ${name}`}
+                    onRetry={retry}
+                    onCancel={cancel}
+                />
             }
         />
     );
@@ -70,5 +59,3 @@ export const PendingRow = ({ entry, onRetry }) =>
     ) : (
         <TransferRow item={entry.upload} onResolve={() => onRetry(entry)} />
     );
-
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row' } });

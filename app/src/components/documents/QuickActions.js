@@ -3,17 +3,13 @@ import { colors } from '../../theme/index.js';
 import { Touch } from '../common/Touch.js';
 import { Type } from '../common/Type.js';
 import { IconTile } from '../ui/IconTile.js';
-import { toast } from '../ui/toast.js';
+import { showingFailure } from '../ui/toast.js';
 
 /** Equal buttons side by side, each `{title, icon, tone, onPress, disabled?}` or falsy. */
 export const QuickActions = ({ actions, onChosen, style }) => {
-    async function choose({ onPress }) {
+    function choose({ onPress }) {
         onChosen?.();
-        try {
-            await onPress();
-        } catch (error) {
-            toast.error(error);
-        }
+        return showingFailure(onPress);
     }
 
     return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from 'zustand';
 import { useDocumentList } from '../../hooks/useDocumentReads.js';
+import { usePeopleById } from '../../hooks/usePeople.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { routeOf } from '../../stores/documents/locations.js';
 import { mayEdit } from '../../stores/documents/rights.js';
@@ -17,8 +17,8 @@ import { MenuButton } from './ItemRow.js';
 
 export const VersionList = ({ item: file, actions }) => {
     const navigation = useNavigation();
-    const { documents, people } = useWorkspace();
-    const byId = useStore(people, (state) => state.byId);
+    const { documents } = useWorkspace();
+    const byId = usePeopleById();
     const versions = useDocumentList(`${routeOf(file)}/versions`);
 
     function renderVersion({ version, createdById, createdAt, sizeBytes, restoredFrom }) {

@@ -1,13 +1,9 @@
-import { counted } from '../../utils/wording.js';
+import { counted, cutShort } from '../../utils/wording.js';
 import { toast } from '../ui/toast.js';
 
 const SHOWN_LENGTH = 40;
 
-export function quoted(name) {
-    const letters = [...name];
-    const isLong = letters.length > SHOWN_LENGTH;
-    return `“${isLong ? `${letters.slice(0, SHOWN_LENGTH).join('')}…` : name}”`;
-}
+export const quoted = (name) => `“${cutShort(name, SHOWN_LENGTH)}”`;
 
 export const named = (items) =>
     items.length === 1 ? quoted(items[0].name) : counted(items.length, 'item');

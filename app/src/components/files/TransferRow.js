@@ -1,12 +1,11 @@
-import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction.js';
 import { useOnline, useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors } from '../../theme/index.js';
 import { byteSize, dotted } from '../../utils/wording.js';
-import { RoundButton } from '../common/RoundButton.js';
 import { Type } from '../common/Type.js';
 import { Row } from '../ui/Row.js';
 import { Meter } from './Meter.js';
+import { UploadControls } from './UploadControls.js';
 
 /** How far a queued upload has come, or why it was refused. `color` is that of its text. */
 export const TransferProgress = ({ item, color }) => {
@@ -44,26 +43,14 @@ export const TransferRow = ({ item, onResolve }) => {
             tone={item.failure ? 'error' : 'blue'}
             detail={<TransferProgress item={item} />}
             control={
-                <View style={styles.buttons}>
-                    {item.failure && (
-                        <RoundButton
-                            kind="plain"
-                            icon="refresh"
-                            color={colors.primary}
-                            label={`Retry ${item.name}`}
-                            onPress={retry}
-                        />
-                    )}
-                    <RoundButton
-                        kind="plain"
-                        icon="close"
-                        label={`Cancel upload of ${item.name}`}
-                        onPress={cancel}
-                    />
-                </View>
+                <UploadControls
+                    name={item.name}
+                    failure={item.failure}
+                    cancelLabel={`Cancel upload of ${item.name}`}
+                    onRetry={retry}
+                    onCancel={cancel}
+                />
             }
         />
     );
 };
-
-const styles = StyleSheet.create({ buttons: { flexDirection: 'row' } });

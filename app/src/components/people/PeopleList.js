@@ -2,13 +2,12 @@ import { useMemo, useState } from 'react';
 import { usePeople } from '../../hooks/usePeople.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
-import { colors } from '../../theme/index.js';
 import { capitalized, dotted, nameOf } from '../../utils/wording.js';
-import { Icon } from '../common/Icon.js';
 import { SearchBox } from '../common/SearchBox.js';
 import { PersonAvatar } from '../ui/Avatar.js';
 import { RecordList } from '../ui/RecordList.js';
 import { Row } from '../ui/Row.js';
+import { Tick } from '../ui/Tick.js';
 
 const isActive = (person) => person.active;
 
@@ -47,12 +46,7 @@ export const PeopleList = ({
         const checkbox = selectedIds && {
             role: 'checkbox',
             'aria-checked': checked,
-            trailing: (
-                <Icon
-                    name={checked ? 'check-circle' : 'circle-outline'}
-                    color={checked ? colors.primary : colors.textSecondary}
-                />
-            ),
+            trailing: <Tick checked={checked} />,
         };
         return (
             <PersonRow

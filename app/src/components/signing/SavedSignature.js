@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../../theme/index.js';
+import { fieldFrame } from '../../theme/index.js';
 import { StoredImage } from '../files/StoredImage.js';
 
 export const SavedSignature = ({ imageId }) => (
-    <View style={styles.frame}>
+    <View style={fieldFrame}>
         <StoredImage
             fileId={imageId}
             variant="content"
@@ -15,11 +15,5 @@ export const SavedSignature = ({ imageId }) => (
 );
 
 const styles = StyleSheet.create({
-    frame: {
-        borderWidth: 1,
-        borderColor: colors.border,
-        borderRadius: radius.field,
-        backgroundColor: colors.card,
-    },
     image: { height: 150 },
 });

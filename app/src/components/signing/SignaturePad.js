@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors, radius, tones } from '../../theme/index.js';
+import { fieldFrame, tones } from '../../theme/index.js';
 import { RoundButton } from '../common/RoundButton.js';
 import { Type } from '../common/Type.js';
 
@@ -26,7 +26,7 @@ export const SignaturePad = ({ ref }) => {
     }));
 
     return (
-        <View style={styles.pad}>
+        <View style={fieldFrame}>
             <View
                 role="img"
                 aria-label="Signature pad"
@@ -73,12 +73,6 @@ export const SignaturePad = ({ ref }) => {
 };
 
 const styles = StyleSheet.create({
-    pad: {
-        borderWidth: 1,
-        borderColor: colors.border,
-        borderRadius: radius.field,
-        backgroundColor: colors.card,
-    },
     surface: { height: 150, touchAction: 'none', userSelect: 'none' },
     paper: { flex: 1, pointerEvents: 'none' },
     hint: { position: 'absolute', left: 0, right: 0, top: 64 },

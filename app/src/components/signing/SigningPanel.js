@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { offline } from '../../../../domain/errors.js';
 import { FILE_CHANGED, isTurnOf, whyCannotSign } from '../../../../domain/signing.js';
+import { usePeopleById } from '../../hooks/usePeople.js';
 import { useSheet } from '../../hooks/useSheet.js';
 import { useOnline, useWorkspace } from '../../hooks/useWorkspace.js';
 import { colors, space } from '../../theme/index.js';
@@ -34,8 +34,8 @@ function noticeFor(flow, { userId, people, online, placement }) {
 /** The foot of the Sign screen: where the flow stands, and what this person can do about it. */
 export const SigningPanel = ({ flow, placement, isShown }) => {
     const navigation = useNavigation();
-    const { signing, people, userId } = useWorkspace();
-    const names = useStore(people, ({ byId }) => byId);
+    const { signing, userId } = useWorkspace();
+    const people = usePeopleById();
     const online = useOnline();
     const [sheet, show] = useSheet();
     const isOpen = flow.status === 'in_progress';
@@ -58,7 +58,7 @@ export const SigningPanel = ({ flow, placement, isShown }) => {
     return (
         <View style={styles.panel}>
             <ScrollView tabIndex={0} style={styles.notice}>
-                <Notice {...noticeFor(flow, { userId, people: names, online, placement })} />
+                <Notice {...noticeFor(flow, { userId, people, online, placement })} />
             </ScrollView>
             <Line gap={space.gap}>
                 {isOpen && flow.starterId === userId ? (

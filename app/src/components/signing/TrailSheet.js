@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useWorkspace } from '../../hooks/useWorkspace.js';
+import { usePeopleById } from '../../hooks/usePeople.js';
 import { codeFontFamily, tones } from '../../theme/index.js';
 import { dayAndTime } from '../../utils/dates.js';
 import { dotted, nameOf } from '../../utils/wording.js';
@@ -9,7 +8,7 @@ import { Sheet } from '../ui/Sheet.js';
 import { describeStep } from './wording.js';
 
 export const TrailSheet = ({ flow, onClose }) => {
-    const people = useStore(useWorkspace().people, ({ byId }) => byId);
+    const people = usePeopleById();
     const stillToSign =
         flow.status === 'in_progress' ? flow.signerIds.slice(flow.currentIndex) : [];
 

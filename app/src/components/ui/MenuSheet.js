@@ -4,20 +4,16 @@ import { Icon } from '../common/Icon.js';
 import { Touch } from '../common/Touch.js';
 import { Type } from '../common/Type.js';
 import { Sheet } from './Sheet.js';
-import { toast } from './toast.js';
+import { showingFailure } from './toast.js';
 
 /**
  * A sheet of `actions`, each `{title, icon, onPress, danger?}` or falsy to leave it out. It closes
  * before the action runs, and a failure is shown. `children` go above the actions.
  */
 export const MenuSheet = ({ title, actions, onClose, children }) => {
-    async function choose({ onPress }) {
+    function choose({ onPress }) {
         onClose();
-        try {
-            await onPress();
-        } catch (error) {
-            toast.error(error);
-        }
+        return showingFailure(onPress);
     }
 
     return (

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { OFFLINE } from '../../../../domain/errors.js';
 import { ActionButton } from '../common/ActionButton.js';
+import { Spinner } from '../common/Spinner.js';
 import { Type } from '../common/Type.js';
 import { IconTile } from './IconTile.js';
 
@@ -43,6 +44,10 @@ export const FailurePlaceholder = ({ failure, onRetry }) => {
         />
     );
 };
+
+/** Stands for what has not loaded: a spinner, until there is a `failure`. */
+export const NotLoaded = ({ failure, onRetry }) =>
+    failure ? <FailurePlaceholder failure={failure} onRetry={onRetry} /> : <Spinner />;
 
 const styles = StyleSheet.create({
     placeholder: { alignItems: 'center', gap: 6, paddingHorizontal: 24, paddingVertical: 48 },

@@ -17,14 +17,18 @@ export const toast = {
     error: (error, action) => show('error', error.message ?? error, action),
 };
 
+export async function showingFailure(work) {
+    try {
+        await work();
+    } catch (error) {
+        toast.error(error);
+    }
+}
+
 const Note = ({ text1, isVisible, hide, props: { tone, action } }) => {
-    async function act() {
+    function act() {
         hide();
-        try {
-            await action.onPress();
-        } catch (error) {
-            toast.error(error);
-        }
+        return showingFailure(action.onPress);
     }
     if (!isVisible) return null;
     return (

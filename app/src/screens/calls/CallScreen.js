@@ -3,10 +3,9 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { CallControls } from '../../components/calls/CallControls.js';
 import { CallSummary } from '../../components/calls/CallSummary.js';
 import { ActionButton } from '../../components/common/ActionButton.js';
-import { Spinner } from '../../components/common/Spinner.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { Page, ScrollingColumn } from '../../components/ui/Page.js';
-import { FailurePlaceholder } from '../../components/ui/Placeholder.js';
+import { NotLoaded } from '../../components/ui/Placeholder.js';
 import { useCalls } from '../../hooks/useCallAction.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 
@@ -43,7 +42,7 @@ export const CallScreen = ({ navigation, route }) => {
     if (!call) {
         return (
             <Page title="Call">
-                {failure ? <FailurePlaceholder failure={failure} onRetry={load} /> : <Spinner />}
+                <NotLoaded failure={failure} onRetry={load} />
             </Page>
         );
     }

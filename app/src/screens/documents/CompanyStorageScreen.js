@@ -1,5 +1,3 @@
-import { useStore } from 'zustand';
-import { Spinner } from '../../components/common/Spinner.js';
 import { Type } from '../../components/common/Type.js';
 import { Meter } from '../../components/files/Meter.js';
 import { PersonRow } from '../../components/people/PeopleList.js';
@@ -7,11 +5,11 @@ import { Card } from '../../components/ui/Card.js';
 import { Group } from '../../components/ui/Group.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { Page } from '../../components/ui/Page.js';
-import { FailurePlaceholder, Placeholder } from '../../components/ui/Placeholder.js';
+import { NotLoaded, Placeholder } from '../../components/ui/Placeholder.js';
 import { RecordList } from '../../components/ui/RecordList.js';
 import { Row } from '../../components/ui/Row.js';
 import { useDocumentReply } from '../../hooks/useDocumentReads.js';
-import { useWorkspace } from '../../hooks/useWorkspace.js';
+import { usePeopleById } from '../../hooks/usePeople.js';
 import { byteSize, dotted } from '../../utils/wording.js';
 
 const NEARLY_FULL = 0.9;
@@ -69,7 +67,7 @@ const Totals = ({ usedBytes, quotaBytes, freeDiskBytes, byPurpose, byPerson }) =
 );
 
 export const CompanyStorageScreen = ({ navigation }) => {
-    const people = useStore(useWorkspace().people, ({ byId }) => byId);
+    const people = usePeopleById();
     const { reply: storage, failure, retry } = useDocumentReply('/storage');
 
     function renderShare({ userId, bytes }) {
@@ -90,8 +88,7 @@ export const CompanyStorageScreen = ({ navigation }) => {
 
     return (
         <Page title="Company storage">
-            {!storage &&
-                (failure ? <FailurePlaceholder failure={failure} onRetry={retry} /> : <Spinner />)}
+            {!storage && <NotLoaded failure={failure} onRetry={retry} />}
             {storage && !storage.byPerson && (
                 <Placeholder icon="lock-outline" tone="neutral" title="Only admins see this" />
             )}

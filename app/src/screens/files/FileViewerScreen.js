@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { OFFLINE } from '../../../../domain/errors.js';
-import { Spinner } from '../../components/common/Spinner.js';
 import { ImageView } from '../../components/files/ImageView.js';
 import { PdfView } from '../../components/files/PdfView.js';
 import { StoredImage } from '../../components/files/StoredImage.js';
@@ -9,7 +8,7 @@ import { TextView } from '../../components/files/TextView.js';
 import { DownloadProgress, NoPreview } from '../../components/files/Unshown.js';
 import { MenuSheet } from '../../components/ui/MenuSheet.js';
 import { Page } from '../../components/ui/Page.js';
-import { FailurePlaceholder } from '../../components/ui/Placeholder.js';
+import { NotLoaded } from '../../components/ui/Placeholder.js';
 import { toast } from '../../components/ui/toast.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useFileRecord } from '../../hooks/useFileRecord.js';
@@ -75,7 +74,7 @@ const Viewer = ({ id, version, onDetails }) => {
     const { documents } = useWorkspace();
     const { file, failure, retry } = useFileRecord(id, version);
     if (file) return <OpenFile file={file} onDetails={onDetails} />;
-    const reason = failure ? <FailurePlaceholder failure={failure} onRetry={retry} /> : <Spinner />;
+    const reason = <NotLoaded failure={failure} onRetry={retry} />;
     return (
         <Page title={(failure?.code === OFFLINE && documents.findSaved(id)?.name) || 'File'}>
             {failure?.code === OFFLINE ? (

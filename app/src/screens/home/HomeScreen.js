@@ -3,12 +3,11 @@ import { awaitsDecisionBy } from '../../../../domain/requests.js';
 import { isOpen } from '../../../../domain/tasks.js';
 import { hoursText } from '../../components/attendance/looks.js';
 import { TodayCard } from '../../components/attendance/TodayCard.js';
-import { Spinner } from '../../components/common/Spinner.js';
 import { CountTile } from '../../components/ui/CountTile.js';
 import { Group } from '../../components/ui/Group.js';
 import { Line } from '../../components/ui/Line.js';
 import { Page } from '../../components/ui/Page.js';
-import { FailurePlaceholder } from '../../components/ui/Placeholder.js';
+import { NotLoaded } from '../../components/ui/Placeholder.js';
 import { Row } from '../../components/ui/Row.js';
 import { useAttendanceMonth } from '../../hooks/useAttendance.js';
 import { useChatBadge } from '../../hooks/useChat.js';
@@ -151,9 +150,9 @@ export const HomeScreen = ({ navigation: { navigate } }) => {
 
     return (
         <Page scroll title="Home" actions={[search]}>
-            {loading && <Spinner />}
-            {failure && <FailurePlaceholder failure={failure} onRetry={onReload} />}
-            {!loading && !failure && (
+            {loading || failure ? (
+                <NotLoaded failure={failure} onRetry={onReload} />
+            ) : (
                 <>
                     <TodayCard title={greeting(now, me)} onPress={() => navigate('Attendance')} />
                     <Counts navigate={navigate} />

@@ -1,12 +1,11 @@
 import { useStore } from 'zustand';
 import { PUSH_TYPES } from '../../../../domain/notifications.js';
-import { Spinner } from '../../components/common/Spinner.js';
 import { Type } from '../../components/common/Type.js';
 import { QuietTime } from '../../components/notifications/QuietTime.js';
 import { ThisDevice } from '../../components/notifications/ThisDevice.js';
 import { Group } from '../../components/ui/Group.js';
 import { Page } from '../../components/ui/Page.js';
-import { FailurePlaceholder } from '../../components/ui/Placeholder.js';
+import { NotLoaded } from '../../components/ui/Placeholder.js';
 import { SwitchRow } from '../../components/ui/Row.js';
 import { toast } from '../../components/ui/toast.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
@@ -63,8 +62,7 @@ export const NotificationSettingsScreen = () => {
     return (
         <Page title="Notifications" scroll>
             <ThisDevice />
-            {loading && <Spinner />}
-            {failure && <FailurePlaceholder failure={failure} onRetry={onReload} />}
+            {(loading || failure) && <NotLoaded failure={failure} onRetry={onReload} />}
             {settings && <Choices settings={settings} onChange={change} />}
         </Page>
     );

@@ -1,16 +1,15 @@
-import { useStore } from 'zustand';
 import { Type } from '../../components/common/Type.js';
 import { Page } from '../../components/ui/Page.js';
 import { RecordList } from '../../components/ui/RecordList.js';
 import { Row } from '../../components/ui/Row.js';
 import { usePagedList } from '../../hooks/usePagedList.js';
-import { useWorkspace } from '../../hooks/useWorkspace.js';
+import { usePeopleById } from '../../hooks/usePeople.js';
 import { describeAuditEntry } from '../../utils/auditWording.js';
 import { dayAndTime } from '../../utils/dates.js';
 import { dotted, nameOf } from '../../utils/wording.js';
 
 export const AuditScreen = () => {
-    const people = useStore(useWorkspace().people, ({ byId }) => byId);
+    const people = usePeopleById();
 
     function renderEntry(entry) {
         const { title, icon, summary } = describeAuditEntry(entry, people);

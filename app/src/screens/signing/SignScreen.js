@@ -1,13 +1,12 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { freeSlot, keptOnPage, MARK, whyCannotSign } from '../../../../domain/signing.js';
-import { Spinner } from '../../components/common/Spinner.js';
 import { PdfView } from '../../components/files/PdfView.js';
 import { SigningPanel } from '../../components/signing/SigningPanel.js';
 import { TrailSheet } from '../../components/signing/TrailSheet.js';
 import { progressOf } from '../../components/signing/wording.js';
 import { Page } from '../../components/ui/Page.js';
-import { FailurePlaceholder } from '../../components/ui/Placeholder.js';
+import { NotLoaded } from '../../components/ui/Placeholder.js';
 import { RecordPage } from '../../components/ui/RecordPage.js';
 import { useFileRecord } from '../../hooks/useFileRecord.js';
 import { useRecord } from '../../hooks/useRecords.js';
@@ -39,11 +38,7 @@ const Signing = ({ flow }) => {
                 />
             ) : (
                 <View style={styles.missing}>
-                    {failure ? (
-                        <FailurePlaceholder failure={failure} onRetry={retry} />
-                    ) : (
-                        <Spinner />
-                    )}
+                    <NotLoaded failure={failure} onRetry={retry} />
                 </View>
             )}
             <SigningPanel flow={flow} placement={placement} isShown={isShown} />

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { datesBetween, shiftDate } from '../../../../domain/companyTime.js';
 import { TASK_STATUSES, taskReport } from '../../../../domain/tasks.js';
-import { Spinner } from '../../components/common/Spinner.js';
 import { Type } from '../../components/common/Type.js';
 import { CompletedChart } from '../../components/tasks/CompletedChart.js';
 import { TASK_STATUS_LOOKS } from '../../components/tasks/looks.js';
@@ -10,7 +9,7 @@ import { CountTile } from '../../components/ui/CountTile.js';
 import { Group } from '../../components/ui/Group.js';
 import { Line } from '../../components/ui/Line.js';
 import { Page, ScrollingColumn } from '../../components/ui/Page.js';
-import { FailurePlaceholder } from '../../components/ui/Placeholder.js';
+import { NotLoaded } from '../../components/ui/Placeholder.js';
 import { Row } from '../../components/ui/Row.js';
 import { Tabs } from '../../components/ui/Tabs.js';
 import { useCompanyClock } from '../../hooks/useCompany.js';
@@ -62,9 +61,11 @@ export const TaskDashboardScreen = () => {
     return (
         <Page title="Dashboard">
             <Tabs options={useTaskScopes()} value={scope} onChange={setScope} />
-            {loading && <Spinner />}
-            {failure && <FailurePlaceholder failure={failure} onRetry={onReload} />}
-            {!loading && !failure && <Report scope={scope} />}
+            {loading || failure ? (
+                <NotLoaded failure={failure} onRetry={onReload} />
+            ) : (
+                <Report scope={scope} />
+            )}
         </Page>
     );
 };

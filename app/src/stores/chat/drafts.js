@@ -1,16 +1,12 @@
+import { readAllJson } from '../../utils/storedJson.js';
+
 /** Drafts have storage of their own, since they cannot be fetched again and so are never evicted. */
 export function createDrafts({ openDisk, lifecycle }, store) {
     const disk = openDisk('drafts');
     let saving = Promise.resolve();
     let stopped = false;
 
-    lifecycle.on('load', async () => {
-        const stored = Object.entries(await disk.getMany(await disk.getAllKeys()));
-        const drafts = stored
-            .filter(([, json]) => json)
-            .map(([id, json]) => [id, JSON.parse(json)]);
-        store.setState({ drafts: Object.fromEntries(drafts) });
-    });
+    lifecycle.on('load', async () => store.setState({ drafts: await readAllJson(disk) }));
     lifecycle.on('stop', () => {
         stopped = true;
         return saving;

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { invalid, isTemporary } from '../../../../domain/errors.js';
+import { readAllJson } from '../../utils/storedJson.js';
 import { counted } from '../../utils/wording.js';
 import { MAX_KEPT_ITEMS } from './listings.js';
 import { isFolder } from './locations.js';
@@ -19,11 +20,7 @@ export function createKeptOffline(workspace, listings) {
     const disk = workspace.openDisk('kept-documents');
     const store = createStore(() => ({ byId: {} }));
 
-    async function load() {
-        const stored = Object.entries(await disk.getMany(await disk.getAllKeys()));
-        const entries = stored.flatMap(([id, json]) => (json ? [[id, JSON.parse(json)]] : []));
-        store.setState({ byId: Object.fromEntries(entries) });
-    }
+    const load = async () => store.setState({ byId: await readAllJson(disk) });
 
     async function save(item, files, status) {
         const summaries = files.map(({ id, version, sizeBytes }) => ({ id, version, sizeBytes }));

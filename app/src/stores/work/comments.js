@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { newestFirst } from '../../utils/newestFirst.js';
 
 export const COMMENT_ADD = 'comment:add';
 
@@ -28,7 +29,7 @@ export function createComments(workspace) {
     // Comments never change, so two runs that overlap can be joined, in whichever order they came.
     function joined(...runs) {
         const byId = new Map(runs.flat().map((comment) => [comment.id, comment]));
-        return [...byId.values()].sort((a, b) => (a.id < b.id ? 1 : -1));
+        return [...byId.values()].sort(newestFirst);
     }
 
     async function loadNewest(parent) {
