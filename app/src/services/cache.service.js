@@ -1,6 +1,8 @@
 const FLUSH_DELAY_MS = 300;
 // Android cannot read back a value of 2 MB, and a character takes up to three bytes.
 const PART_LENGTH = 400_000;
+// Older Android takes at most 999 values in one query.
+const KEYS_PER_READ = 900;
 
 function split(json) {
     const parts = [];
@@ -23,6 +25,7 @@ export function createCache(disk) {
     let timer = null;
     let saving = Promise.resolve();
     let closed = false;
+    let gathering = null;
 
     // A value is stored as `key#0`, `key#1` and so on, ended by an empty part.
     const partKeys = (key, count) => Array.from({ length: count }, (_, index) => `${key}#${index}`);
@@ -62,6 +65,20 @@ export function createCache(disk) {
         timer ??= setTimeout(flush, FLUSH_DELAY_MS);
     }
 
+    /** Reads that begin together share one trip to the disk: a start makes one for each chat. */
+    function readTogether(keys) {
+        if (!gathering || gathering.keys.length >= KEYS_PER_READ) {
+            const batch = { keys: [] };
+            batch.found = Promise.resolve().then(() => {
+                if (gathering === batch) gathering = null;
+                return disk.getMany(batch.keys);
+            });
+            gathering = batch;
+        }
+        gathering.keys.push(...keys);
+        return gathering.found;
+    }
+
     return {
         /** The value, or null. */
         async read(key) {
@@ -69,7 +86,7 @@ export function createCache(disk) {
             await saving;
             for (let count = 2; ; count *= 8) {
                 const keys = partKeys(key, count);
-                const found = await disk.getMany(keys);
+                const found = await readTogether(keys);
                 const parts = keys.map((partKey) => found[partKey]);
                 const end = parts.findIndex((part) => !part);
                 if (end >= 0) return JSON.parse(parts.slice(0, end).join('') || 'null');

@@ -6,15 +6,22 @@ import { noteChange } from '../sync/changes.js';
 
 const REQUESTS_ON_DEVICE = 2000;
 
+const stepsOf = (db, actor) =>
+    db.selectFrom('requestSteps').select('requestId').where('approverId', '=', actor.id);
+
 /** A request, with its files and comments, is seen by its requester and its approvers. */
 function selectVisible(db, actor) {
-    const toApprove = db
-        .selectFrom('requestSteps')
-        .select('requestId')
-        .where('approverId', '=', actor.id);
+    const ownStep = stepsOf(db, actor).whereRef('requestId', '=', 'requests.id');
+    return db
+        .selectFrom('requests')
+        .selectAll()
+        .where((eb) => eb('requesterId', '=', actor.id).or(eb.exists(ownStep)));
+}
+
+/** Only saves work: from one list of ids, a page is read in their order and stops early. */
+function selectAllVisible(db, actor) {
     const own = db.selectFrom('requests').select('id').where('requesterId', '=', actor.id);
-    // As one list, so that a page is read in the order of ids and stops early.
-    return db.selectFrom('requests').selectAll().where('id', 'in', own.unionAll(toApprove));
+    return selectVisible(db, actor).where('id', 'in', own.unionAll(stepsOf(db, actor)));
 }
 
 function groupByRequest(ids, rows) {
@@ -50,8 +57,10 @@ export async function withStepsAndFiles(db, rows) {
 
 /** Those of `ids` that the actor may see, or else all: undecided ones first, then the newest. */
 export async function findRequests(db, actor, ids) {
-    const rows = await selectVisible(db, actor)
-        .$if(Boolean(ids), (query) => query.where(isAmong(db, 'id', ids)))
+    const visible = ids
+        ? selectVisible(db, actor).where(isAmong(db, 'id', ids))
+        : selectAllVisible(db, actor);
+    const rows = await visible
         .orderBy(sql`status not in ('draft', 'pending')`)
         .orderBy('id', 'desc')
         .limit(REQUESTS_ON_DEVICE)
@@ -72,7 +81,7 @@ export async function lockRequest(tx, actor, id) {
 }
 
 export async function listRequests({ db }, actor, { limit, cursor, ...filters }) {
-    const query = selectVisible(db, actor).where((eb) => eb.and(filters));
+    const query = selectAllVisible(db, actor).where((eb) => eb.and(filters));
     const page = await selectPage(query, { limit, cursor }, ['id'], 'desc');
     return { ...page, items: await withStepsAndFiles(db, page.items) };
 }
