@@ -52,6 +52,18 @@ const MISSING_ON_HERMES = [
         .map((property) => lacking({ object: 'Intl', property })),
 ];
 
+// Found by their place or called by name, so that no import shows their use.
+const FOUND_AT_RUN_TIME = [
+    '*.config.js',
+    'app/*.config.js',
+    'app/src/**/*.web.js',
+    'bench/routes/*.js',
+    'server/src/{commands,migrations}/*.js',
+    'server/src/features/*/{routes,events,setup}.js',
+    'server/src/features/*/tasks/{ocr,scan,stamp}.js',
+    'server/test/{routeSamples/*,processing/runaway}.js',
+];
+
 module.exports = {
     root: true,
     ignorePatterns: ['app/dist', 'app/android', 'app/ios', 'data', 'demo-data', 'test-results'],
@@ -68,6 +80,10 @@ module.exports = {
         'import/named': 'error',
         'import/no-cycle': ['error', { ignoreExternal: true }],
         'import/no-duplicates': 'error',
+        'import/no-unused-modules': [
+            'error',
+            { unusedExports: true, ignoreExports: FOUND_AT_RUN_TIME },
+        ],
         'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
     },
     overrides: [

@@ -1,4 +1,4 @@
-export async function seed({ people }) {
+export async function seedChat({ people }) {
     const { mai, jonas, lan, tom, priya, omar, grace } = people;
     const everyone = Object.values(people);
     const at = ({ user }) => `@${user.fullName}`;

@@ -1,6 +1,10 @@
 import { generatePassword } from '../../server/src/features/auth/passwords.js';
 import { createCompany } from '../../server/src/features/people/createCompany.js';
 import { signIn } from '../../server/test/support/person.js';
+import { seedChat } from './chat.js';
+import { seedDocuments } from './documents.js';
+import { seedSigning } from './signing.js';
+import { seedWork } from './work.js';
 
 export const DEMO_CODE = 'demo';
 
@@ -38,8 +42,7 @@ export async function seedDemo({ url, context }) {
             phone: `+1 202 555 01${10 + index}`,
         });
     }
-    for (const part of ['chat', 'documents', 'work', 'signing']) {
-        await (await import(`./${part}.js`)).seed({ url, people, admin });
-    }
+    for (const seed of [seedChat, seedDocuments, seedWork, seedSigning])
+        await seed({ people, admin });
     return { password, people, admin };
 }

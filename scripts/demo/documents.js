@@ -38,7 +38,7 @@ const handbook = (days) =>
         ['Expenses', 'Claim within thirty days, with a photo of the receipt.'],
     );
 
-export async function seed({ people }) {
+export async function seedDocuments({ people }) {
     const { mai, jonas, lan, tom, priya, omar, grace } = people;
     const folder = (person, name, parentId) => person.post('/folders', { name, parentId });
     const add = async (person, { id }, name, content) =>

@@ -1,6 +1,6 @@
 import { pdfOf, signAs, startSigning } from '../../server/test/support/signing.js';
 
-export async function seed({ people: { mai, priya, grace, jonas } }) {
+export async function seedSigning({ people: { mai, priya, grace, jonas } }) {
     const contract = await pdfOf({
         words: 'Carrier contract\n\nDeliveries to dock 2, Monday to Friday.\nPayment within thirty days.',
     });

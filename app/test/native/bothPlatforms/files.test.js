@@ -1,8 +1,3 @@
-import { exporter } from '../../../src/platform/files/exporter.js';
-import { localFiles } from '../../../src/platform/files/localFiles.js';
-import { pickers } from '../../../src/platform/files/pickers.js';
-import { wire } from '../../../src/platform/files/wire.js';
-import { permissions } from '../../../src/platform/permissions.js';
 import { answerPermission, native } from '../support/nativeModules.js';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
@@ -10,6 +5,11 @@ import http from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { filesOnPhone, folders, leaveInCache } from '../support/fileModules.js';
+import { exporter } from '../../../src/platform/files/exporter.js';
+import { localFiles } from '../../../src/platform/files/localFiles.js';
+import { pickers } from '../../../src/platform/files/pickers.js';
+import { wire } from '../../../src/platform/files/wire.js';
+import { permissions } from '../../../src/platform/permissions.js';
 
 const { RNDocumentPicker, ImagePicker, RNShare, RNPermissions } = native;
 const CANCELLED = Object.assign(new Error('user canceled'), { code: 'OPERATION_CANCELED' });
