@@ -1,7 +1,6 @@
-import { z } from 'zod';
 import { isAmong } from '../../infra/database/dialect.js';
 import { noteChange } from '../sync/changes.js';
-import { addSyncSource } from '../sync/pull.js';
+import { syncNotedChanges } from '../sync/noted.js';
 import { expandGrants, isInside } from './access.js';
 
 // A device holds only the listings that it opened and the files that it keeps, so it is told no
@@ -40,26 +39,8 @@ export async function announce(context, tx, item, { access } = {}) {
     await announceTo(context, tx, item.companyId, [...item.grants, ...inside], { access });
 }
 
-async function changesSince(db, streams, from) {
-    const since = (eb, name) => eb('stream', '=', streams[name].id).and('seq', '>', from[name]);
-    const rows = await db
-        .selectFrom('changes')
-        .select('recordId')
-        .where('kind', '=', KIND)
-        .where((eb) => eb.or([since(eb, 'user'), since(eb, 'company')]))
-        .execute();
-    return rows.map(({ recordId }) => recordId);
-}
-
-export function addDocumentsSync(context) {
-    const position = z.object({ user: z.int().min(0), company: z.int().min(0) });
-
-    addSyncSource(context, KIND, position, async (_actor, from, streams) => {
-        const at = { user: streams.user.head, company: streams.company.head };
-        if (from?.user === at.user && from.company === at.company) return null;
-
-        const canCatchUp = from && from.user <= at.user && from.company <= at.company;
-        const changes = canCatchUp ? await changesSince(context.db, streams, from) : [ACCESS];
-        return { at, changed: changes.length > 0, accessChanged: changes.includes(ACCESS) };
-    });
-}
+export const addDocumentsSync = (context) =>
+    syncNotedChanges(context, KIND, (_actor, ids) => ({
+        changed: !ids || ids.length > 0,
+        accessChanged: !ids || ids.includes(ACCESS),
+    }));

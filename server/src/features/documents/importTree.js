@@ -10,6 +10,7 @@ import {
     UNFIT_IN_NAMES,
 } from '../../../../domain/files.js';
 import { MAX_UPLOAD_BYTES } from '../../../../domain/limits.js';
+import { sha256Of } from '../../infra/blobs/sha256Of.js';
 import { storeContent } from '../files/content.js';
 import { requireRoom } from '../files/quota.js';
 import { placeItem } from './add.js';
@@ -51,10 +52,8 @@ export async function scanFolder(folder) {
 }
 
 async function hasVersion(db, fileId, source) {
-    const hash = createHash('sha256');
-    for await (const chunk of createReadStream(source)) hash.update(chunk);
+    const sha256 = await sha256Of(createReadStream(source));
     const version = db.selectFrom('fileVersions').select('version');
-    const sha256 = hash.digest('hex');
     return Boolean(await version.where((eb) => eb.and({ fileId, sha256 })).executeTakeFirst());
 }
 

@@ -1,9 +1,7 @@
 import { COMPANY_TOP } from '../../../../domain/documents.js';
-import { invalid } from '../../../../domain/errors.js';
 import { isAmong } from '../../infra/database/dialect.js';
-import { selectPage } from '../../infra/database/paging.js';
+import { foreignCursor, selectPage } from '../../infra/database/paging.js';
 import { now } from '../../infra/ids.js';
-import { findFiles } from '../files/access.js';
 import {
     grantedItems,
     isGranted,
@@ -13,9 +11,8 @@ import {
     isReadable,
 } from './access.js';
 import { announceToPeople } from './announce.js';
-import { findNamesakes, settleName } from './names.js';
-import { companyAnchor, findAnchored, homeAnchor, requireDestination } from './places.js';
-import { findDocuments, requireDocument, requireItem, selectItems, toRecords } from './records.js';
+import { companyAnchor, findAnchored, homeAnchor } from './places.js';
+import { requireDocument, requireItem, selectItems, toRecords } from './records.js';
 import { changeTree } from './tree.js';
 
 const SORT_COLUMNS = { name: 'sortKey', updatedAt: 'updatedAt', size: 'sizeBytes' };
@@ -65,7 +62,7 @@ async function selectPlace(db, actor, { place, folderId }) {
 async function pageByKind(items, { kind, sort, direction, limit, cursor }) {
     const kinds = kind ? [kind] : ['folder', 'file'];
     const [startKind, position] = cursor ? cursor.split('.') : kinds;
-    if (!kinds.includes(startKind)) throw invalid('This cursor is not from this list', 'cursor');
+    if (!kinds.includes(startKind)) throw foreignCursor();
 
     const rows = [];
     for (const current of kinds.slice(kinds.indexOf(startKind))) {
@@ -136,25 +133,6 @@ export async function listFilesInside({ db }, actor, folderId, paging) {
         .where(isLive());
     const page = await selectPage(files, paging, ['parentId', 'sortKey', 'id']);
     return { ...page, items: await toRecords(db, actor, page.items) };
-}
-
-/** How the files and folders that a device holds now stand, and which it must drop. */
-export async function checkHeld(context, actor, ids) {
-    const { db } = context;
-    const documents = await findDocuments(db, actor, ids);
-    const without = (found) => {
-        const foundIds = new Set(found.map(({ id }) => id));
-        return ids.filter((id) => !foundIds.has(id));
-    };
-    const items = [...documents, ...(await findFiles(context, db, actor, without(documents)))];
-    return { items, goneIds: without(items) };
-}
-
-export async function describeClash({ db }, actor, { folderId, name, kind }) {
-    const parent = await requireDestination(db, actor, folderId, kind);
-    const namesakeIds = (await findNamesakes(db, parent.id, [name])).map(({ id }) => id);
-    const [existing = null] = await findDocuments(db, actor, namesakeIds);
-    return { existing, freeName: await settleName(db, parent.id, { kind, name }, 'keepBoth') };
 }
 
 export const setStarred = (context, actor, kind, id, starred) =>

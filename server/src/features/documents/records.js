@@ -120,7 +120,7 @@ export async function traceItem(db, actor, id) {
     return { ...row, ...access, inTrash: access.line.some(({ trashedAt }) => trashedAt) };
 }
 
-export function requireRole(item, role) {
+function requireRole(item, role) {
     if (hasRole(item.role, role)) return item;
     const who = role === 'owner' ? 'its owner' : 'an editor';
     throw forbidden(`Only ${who} can do this with “${item.name}”`);

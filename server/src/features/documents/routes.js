@@ -15,16 +15,11 @@ import { getFileVersion } from '../files/access.js';
 import { sendAsDownload } from '../files/send.js';
 import { listActivity, listConfirmations, logReading } from './activity.js';
 import { createFolder } from './add.js';
+import { checkHeld, describeClash } from './checks.js';
 import { copyItem } from './copy.js';
 import { explainAccess, grantAccess, revokeAccess } from './grants.js';
 import { handOverDocuments } from './handover.js';
-import {
-    checkHeld,
-    describeClash,
-    listDocuments,
-    listFilesInside,
-    setStarred,
-} from './listings.js';
+import { listDocuments, listFilesInside, setStarred } from './listings.js';
 import { moveOrRename, previewMove } from './move.js';
 import { deleteForGood, emptyTrash } from './purge.js';
 import { pathOf, requireDocument, requireItem } from './records.js';

@@ -4,7 +4,7 @@ import { addDocument } from '../documents/add.js';
 import { requireDocument } from '../documents/records.js';
 import { storeContent, uploadedContent } from '../files/content.js';
 import { requireRoom } from '../files/quota.js';
-import { writeOnce } from '../sync/queuedWrites.js';
+import { findWritten, writeOnce } from '../sync/queuedWrites.js';
 import { isPicture } from './formats.js';
 import { taskFile } from './workers.js';
 
@@ -27,12 +27,8 @@ async function bindScan(context, actor, { uploadIds, name }) {
 export async function saveScan(context, actor, body) {
     const { db } = context;
     // A long scan outlasts the app's patience, and its repeat must not start the work again.
-    const earlier = await db
-        .selectFrom('queuedWrites')
-        .select('recordId')
-        .where((eb) => eb.and({ userId: actor.id, key: body.idempotencyKey ?? '' }))
-        .executeTakeFirst();
-    if (earlier) return requireDocument(db, actor, 'file', earlier.recordId);
+    const earlierId = await findWritten(db, actor, body.idempotencyKey ?? '');
+    if (earlierId) return requireDocument(db, actor, 'file', earlierId);
 
     const name = /\.pdf$/i.test(body.name) ? body.name : `${body.name}.pdf`;
     const content = await bindScan(context, actor, { ...body, name });

@@ -1,10 +1,8 @@
-import { invalid } from '../../../../domain/errors.js';
+import { foreignCursor } from '../../infra/database/paging.js';
 
 /** Pages through several searches as one list. Each is `({before, count}) => [{key, item}]`. */
 export async function pageOf(searches, { limit, cursor = '0' }) {
-    if (!/^\d(\.\d{1,15})?$/.test(cursor)) {
-        throw invalid('This cursor is not from this list', 'cursor');
-    }
+    if (!/^\d(\.\d{1,15})?$/.test(cursor)) throw foreignCursor();
     const [first, key] = cursor.split('.').map(Number);
     const hits = [];
     for (let stage = first; stage < searches.length && hits.length <= limit; stage += 1) {

@@ -7,6 +7,16 @@ const KEEP_KEYS_MS = 180 * 24 * 3_600_000;
 const EARLIER_SAVED =
     'An earlier version was already saved, and may lack your changes. Check it before you send this one too.';
 
+/** The id of the record that this key has made, if it has. */
+export async function findWritten(db, actor, key) {
+    const earlier = await db
+        .selectFrom('queuedWrites')
+        .select('recordId')
+        .where((eb) => eb.and({ userId: actor.id, key }))
+        .executeTakeFirst();
+    return earlier?.recordId;
+}
+
 /**
  * Performs a queued write once, however often it is sent. `write(tx, madeAt)` returns the id of its
  * record, and so does this, also for a repeat: answer by reading that record as it now stands.
@@ -26,8 +36,7 @@ export function writeOnce(db, actor, body, write) {
             .executeTakeFirst();
         if (!isFirst) {
             if (body.isCorrection) throw conflict(EARLIER_SAVED, ALREADY_SAVED);
-            const earlier = tx.selectFrom('queuedWrites').select('recordId').where(isThisWrite);
-            return (await earlier.executeTakeFirstOrThrow()).recordId;
+            return findWritten(tx, actor, identity.key);
         }
         const recordId = await write(tx, madeAtOf(body));
         await tx.updateTable('queuedWrites').set({ recordId }).where(isThisWrite).execute();

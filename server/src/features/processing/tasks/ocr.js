@@ -1,4 +1,3 @@
-import { getPriority, setPriority } from 'node:os';
 import sharp from 'sharp';
 import { createWorker, OEM } from 'tesseract.js';
 import { toPassages } from './passages.js';
@@ -6,14 +5,12 @@ import { renderPage, withPdf } from './pdf.js';
 import { openPicture, within } from './pictures.js';
 
 const PAGE_SIDE = 2600;
-const LOW_PRIORITY = 3;
 const SURE = 70;
 const READABLE = 55;
 
 let engine;
 
 async function startEngine({ languages, folder }) {
-    setPriority(Math.max(LOW_PRIORITY, getPriority()));
     const options = { langPath: folder, cacheMethod: 'none' };
     const worker = await createWorker(languages, OEM.LSTM_ONLY, options);
     // Sauvola's local threshold, which copes with the shadow of a hand or a phone.

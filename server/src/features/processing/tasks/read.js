@@ -1,10 +1,10 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { MAX_OCR_PAGES } from '../../../../../domain/processing.js';
 import { TaskFailure } from '../../../infra/workers/pool.js';
 import { officeFormatOf, readerOf } from '../formats.js';
 import { toPassages } from './passages.js';
 
 const ENCRYPTED_OFFICE = Buffer.from('EncryptedPackage', 'utf16le');
-const ENCODINGS = { fffe: 'utf-16le', feff: 'utf-16be' };
 
 async function isLockedOpenDocument(bytes) {
     const { unzipSync } = await import('fflate');
@@ -38,9 +38,7 @@ const READERS = {
         const document = await parseOffice(bytes, { fileType, ignoreSlideMasters: true });
         return { text: (await document.to('text')).value };
     },
-    text: ({ bytes }) => ({
-        text: new TextDecoder(ENCODINGS[bytes.toString('hex', 0, 2)]).decode(bytes),
-    }),
+    text: ({ bytes }) => ({ text: legacyHookDecode(bytes, 'utf-8') }),
 };
 
 export async function readFile(file) {
