@@ -5,9 +5,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { startServer } from '../src/server.js';
-import { bytesOf, offsetOf, sendChunk, sha256, startUpload } from '../test/documents/support.js';
+import { bytesOf, offsetOf, sendChunk, startUpload } from '../test/documents/support.js';
 import { signIn } from '../test/support/person.js';
 import { startTestServer } from '../test/support/server.js';
+import { sha256 } from '../test/support/sha256.js';
 
 let first, second, DATA_DIR, here, there;
 before(async () => {

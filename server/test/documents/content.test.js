@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import contentDisposition from 'content-disposition';
-import sharp from 'sharp';
+import { samplePhoto } from '../support/chat.js';
 import { startTestServer } from '../support/server.js';
 import { bytesOf, makeFolder, makeGroup, namesIn, refused, share } from './support.js';
 
@@ -14,11 +14,6 @@ before(async () => {
     [ann, bob] = await company.staff('Ann', 'Bob');
 });
 after(() => server.stop());
-
-const picture = () =>
-    sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-        .png()
-        .toBuffer();
 
 /** The entries of a zip that is stored without compression, by their paths. */
 function unzip(zip) {
@@ -79,7 +74,7 @@ test('HTML and SVG are served so that no browser runs them', async () => {
 });
 
 test('a picture is known by its bytes, and other files by their names', async () => {
-    assert.equal((await ann.addFile('misnamed.jpg', await picture())).mime, 'image/png');
+    assert.equal((await ann.addFile('misnamed.jpg', await samplePhoto())).mime, 'image/png');
     assert.equal((await ann.addFile('cars.csv', 'BMW,3\nAudi,4')).mime, 'text/csv');
     assert.equal((await ann.addFile('pdf', 'words')).mime, 'application/octet-stream');
 });
@@ -105,7 +100,7 @@ test('an attachment is read only through what it is attached to', async () => {
 test('a selfie or signature goes nowhere else', async () => {
     const group = await makeGroup(ann, 'Faces', [bob]);
     for (const purpose of ['selfie', 'signature']) {
-        const { id } = await ann.addFile('me.png', await picture(), { purpose });
+        const { id } = await ann.addFile('me.png', await samplePhoto(), { purpose });
         const message = { kind: 'image', body: '', attachmentId: id };
         await refused(ann.request('POST', `/conversations/${group.id}/messages`, message), 422);
         await refused(ann.request('POST', `/files/${id}/copy`), 422);

@@ -4,6 +4,7 @@ import { after, before, test } from 'node:test';
 import { sweepStorage } from '../../src/features/files/sweep.js';
 import { referencedBlobs } from '../../src/infra/blobs/references.js';
 import { startTestServer } from '../support/server.js';
+import { sha256 } from '../support/sha256.js';
 import { signAs, signingBody, startSigning } from '../support/signing.js';
 import { addPhoto } from '../support/work.js';
 import {
@@ -13,7 +14,6 @@ import {
     makeGroup,
     refused,
     sendChunk,
-    sha256,
     startUpload,
     TUS,
 } from './support.js';

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
-import { createHash } from 'node:crypto';
+import { createGroup } from '../support/chat.js';
 
-export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 export const daysAgo = (days) => new Date(Date.now() - days * 24 * 3_600_000).toISOString();
 export const routeOf = ({ kind, id }) => `/${kind}s/${id}`;
 
@@ -16,9 +15,6 @@ export const share = (owner, item, { id: userId }, role = 'viewer') =>
 
 export const makeFolder = (person, name, parent) =>
     person.post('/folders', { name, parentId: parent?.id });
-
-export const makeGroup = (admin, title, members) =>
-    admin.post('/conversations', { isGroup: true, title, memberIds: members.map(({ id }) => id) });
 
 export const addVersion = async (person, file, content, baseVersion = file.version) =>
     person.post(`/files/${file.id}/versions`, {
@@ -56,3 +52,5 @@ export const offsetOf = async (person, id) =>
     Number(
         (await person.must('HEAD', `/uploads/${id}`, undefined, TUS)).headers.get('upload-offset'),
     );
+
+export const makeGroup = (admin, title, members) => createGroup(admin, members, { title });

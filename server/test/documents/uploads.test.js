@@ -6,6 +6,7 @@ import { MAX_UPLOAD_BYTES } from '../../../domain/limits.js';
 import { eventually } from '../support/eventually.js';
 import { queued } from '../support/person.js';
 import { startTestServer } from '../support/server.js';
+import { sha256 } from '../support/sha256.js';
 import {
     bytesOf,
     chunkHeaders,
@@ -13,7 +14,6 @@ import {
     offsetOf,
     refused,
     sendChunk,
-    sha256,
     startUpload,
     TUS,
 } from './support.js';

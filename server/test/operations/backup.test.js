@@ -7,7 +7,8 @@ import { runCommand } from '../support/command.js';
 import { eventually } from '../support/eventually.js';
 import { scratchInstallation, WITHOUT_S3 } from '../support/installation.js';
 import { startTestServer } from '../support/server.js';
-import { assertKept, sha256, startWorkload } from '../support/workload.js';
+import { sha256 } from '../support/sha256.js';
+import { assertKept, startWorkload } from '../support/workload.js';
 
 async function scratchFolder(t) {
     const folder = await mkdtemp(path.join(tmpdir(), 'backup-'));

@@ -5,7 +5,8 @@ import { rm, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { runCommand, spawnServer } from '../support/command.js';
 import { scratchInstallation } from '../support/installation.js';
-import { assertKept, sha256 } from '../support/workload.js';
+import { sha256 } from '../support/sha256.js';
+import { assertKept } from '../support/workload.js';
 
 // The server gets a small disk that only it can see, so that filling it harms nothing else.
 const onSmallDisk = (folder) => [

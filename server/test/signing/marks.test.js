@@ -6,8 +6,8 @@ import { after, before, test } from 'node:test';
 import sharp from 'sharp';
 import { MARK } from '../../../domain/signing.js';
 import { startTestServer } from '../support/server.js';
+import { sha256 } from '../support/sha256.js';
 import { pdfOf, signAs, startSigning } from '../support/signing.js';
-import { sha256 } from '../support/workload.js';
 
 // Red to the left of blue, so that its direction can be read from the page.
 const RED_THEN_BLUE =

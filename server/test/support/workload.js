@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
-import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { queued } from './person.js';
+import { sha256 } from './sha256.js';
 
 const MAX_WRITES = 200_000;
-
-export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 export async function allMessages(person, conversationId) {
     const messages = [];

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { after, before, test } from 'node:test';
 import { MAX_UPLOAD_BYTES } from '../../../../domain/limits.js';
 import { eventually } from '../../../../server/test/support/eventually.js';
 import { startTestServer } from '../../../../server/test/support/server.js';
+import { sha256 } from '../../../../server/test/support/sha256.js';
 import { createClient } from '../../../src/stores/client.js';
 import { startPhone } from '../../support/phone.js';
 
 const MB = 1024 * 1024;
-const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 let server;
 let company;
