@@ -21,6 +21,7 @@ const PURPOSES = {
     selfie: { title: 'Check-in photos', icon: 'camera', tone: 'blue' },
     avatar: { title: 'Profile pictures', icon: 'account', tone: 'violet' },
     signature: { title: 'Signatures', icon: 'draw', tone: 'neutral' },
+    signing: { title: 'Partly signed copies', icon: 'draw', tone: 'neutral' },
 };
 
 const Size = ({ bytes }) => <Type variant="label">{byteSize(bytes)}</Type>;

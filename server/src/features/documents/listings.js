@@ -1,7 +1,6 @@
 import { COMPANY_TOP } from '../../../../domain/documents.js';
 import { isAmong } from '../../infra/database/dialect.js';
 import { foreignCursor, selectPage } from '../../infra/database/paging.js';
-import { now } from '../../infra/ids.js';
 import {
     grantedItems,
     isGranted,
@@ -10,10 +9,8 @@ import {
     isLive,
     isReadable,
 } from './access.js';
-import { announceToPeople } from './announce.js';
 import { companyAnchor, findAnchored, homeAnchor } from './places.js';
-import { requireDocument, requireItem, selectItems, toRecords } from './records.js';
-import { changeTree } from './tree.js';
+import { requireItem, selectItems, toRecords } from './records.js';
 
 const SORT_COLUMNS = { name: 'sortKey', updatedAt: 'updatedAt', size: 'sizeBytes' };
 
@@ -134,16 +131,3 @@ export async function listFilesInside({ db }, actor, folderId, paging) {
     const page = await selectPage(files, paging, ['parentId', 'sortKey', 'id']);
     return { ...page, items: await toRecords(db, actor, page.items) };
 }
-
-export const setStarred = (context, actor, kind, id, starred) =>
-    changeTree(context.db, actor.companyId, async (tx) => {
-        const record = await requireDocument(tx, actor, kind, id);
-        const star = { userId: actor.id, itemId: id };
-        if (starred === record.starred) return record;
-        const change = starred
-            ? tx.insertInto('starredDocuments').values({ ...star, at: now() })
-            : tx.deleteFrom('starredDocuments').where((eb) => eb.and(star));
-        await change.execute();
-        announceToPeople(context, tx, [actor.id]);
-        return { ...record, starred };
-    });
