@@ -43,7 +43,7 @@ test('a call is joined and heard through another server than the one that carrie
 
     await liveBen.ask('call:leave', { callId });
     await eventually(() => liveAna.heard('call:state').some(({ state }) => state === 'ended'));
-    await eventually(() => byAna.state() !== 'connected' && byBen.state() !== 'connected');
+    await eventually(() => byAna.hearsNobody() && byBen.hearsNobody());
     const messages = await ana.list(`/conversations/${conversationId}/messages`);
     assert.deepEqual(
         messages.map(({ kind }) => kind),

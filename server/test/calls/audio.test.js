@@ -20,7 +20,7 @@ test('a removed member is cut off, and whoever takes their seat is heard', async
     await eventually(() => byAna.heard.has('ben') && byBen.heard.has('ana'));
 
     await ana.delete(`/conversations/${group.id}/members/${ben.id}`);
-    await eventually(() => byBen.state() !== 'connected');
+    await eventually(byBen.hearsNobody);
     await liveCam.ask('call:join', { callId });
     const byCam = await speak(t, liveCam, callId, 'cam');
     await eventually(() => byAna.heard.has('cam') && byCam.heard.has('ana'));

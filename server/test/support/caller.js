@@ -2,12 +2,17 @@ import { randomInt } from 'node:crypto';
 import { PeerConnection } from 'node-datachannel';
 import { releasedOnClose, trackReleasedOnClose } from '../../src/features/calls/audio/release.js';
 
+// Silence is counted in packets, since all callers of a test send at one pace however slow it runs.
+const PACKETS_OF_SILENCE = 50;
+
 /**
  * Connects a participant's audio on loopback, and keeps sending `word` as their voice until the
- * test `t` ends. The result is the set of words that they have heard.
+ * test `t` ends. The result has the set of words that they have heard, and tells whether all voices
+ * have stopped. The connection's state cannot: it shows a hang-up only after a timeout of 30 seconds.
  */
 export async function speak(t, live, callId, word) {
     const heard = new Set();
+    let sentSinceHearing = 0;
     const ssrc = randomInt(2000, 1e9);
     const connection = releasedOnClose(
         new PeerConnection(word, { iceServers: [], bindAddress: '127.0.0.1' }),
@@ -15,7 +20,10 @@ export async function speak(t, live, callId, word) {
     const tracks = [];
     connection.onTrack((track) => {
         tracks.push(trackReleasedOnClose(track));
-        track.onMessage((packet) => heard.add(packet.subarray(12).toString()));
+        track.onMessage((packet) => {
+            heard.add(packet.subarray(12).toString());
+            sentSinceHearing = 0;
+        });
     });
     const answering = new Promise((resolve) => connection.onLocalDescription(resolve));
     connection.setRemoteDescription((await live.ask('call:offer', { callId })).sdp, 'offer');
@@ -25,6 +33,7 @@ export async function speak(t, live, callId, word) {
 
     let sequence = randomInt(30_000);
     const timer = setInterval(() => {
+        sentSinceHearing += 1;
         const packet = Buffer.concat([
             Buffer.from([0x80, 111]),
             Buffer.alloc(10),
@@ -44,5 +53,5 @@ export async function speak(t, live, callId, word) {
         for (const track of tracks) track.close();
         connection.close();
     });
-    return { heard, state: () => connection.state() };
+    return { heard, hearsNobody: () => sentSinceHearing > PACKETS_OF_SILENCE };
 }
