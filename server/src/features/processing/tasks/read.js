@@ -35,7 +35,13 @@ const READERS = {
             : bytes.includes(ENCRYPTED_OFFICE);
         if (isLocked) throw new TaskFailure('locked');
         const { parseOffice } = await import('officeparser');
-        const document = await parseOffice(bytes, { fileType, ignoreSlideMasters: true });
+        const isExcel = fileType === 'xlsx';
+        const options = { fileType, ignoreSlideMasters: true, includeRawContent: isExcel };
+        const document = await parseOffice(bytes, options);
+        if (isExcel) {
+            const { spellOutNumbers } = await import('./sheetNumbers.js');
+            spellOutNumbers(document.content, bytes);
+        }
         return { text: (await document.to('text')).value };
     },
     text: ({ bytes }) => ({ text: legacyHookDecode(bytes, 'utf-8') }),
