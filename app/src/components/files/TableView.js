@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import Papa from 'papaparse';
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/index.js';
+import { tableRows } from '../../utils/tableRows.js';
 import { Type } from '../common/Type.js';
 import { Notice } from '../ui/Notice.js';
 
@@ -10,7 +10,7 @@ const MAX_COLUMNS = 50;
 const MEASURED_ROWS = 200;
 
 function layOut(text) {
-    const rows = Papa.parse(text, { skipEmptyLines: true }).data;
+    const rows = tableRows(text);
     const columnCount = rows.reduce((most, row) => Math.max(most, row.length), 0);
     const measured = rows.slice(0, MEASURED_ROWS);
     const widths = Array.from({ length: Math.min(columnCount, MAX_COLUMNS) }, (_, column) => {
