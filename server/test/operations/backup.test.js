@@ -86,3 +86,19 @@ test('verify names missing, changed and orphaned files, and half a backup is ref
         /not a whole backup/,
     );
 });
+
+test('an empty database passes neither for the installation nor for a backup', async (t) => {
+    const { settings, remove } = await scratchInstallation();
+    t.after(remove);
+    const emptied = await scratchFolder(t);
+    await writeFile(path.join(emptied, 'backup.json'), '{}');
+    await writeFile(path.join(emptied, 'workspace.sqlite'), '');
+    const destination = await scratchFolder(t);
+
+    for (const words of [['restore', emptied], ['backup', destination], ['verify']]) {
+        const { ok, err } = await runCommand(settings, words);
+        assert.equal(ok, false);
+        assert.match(err, /holds no company/);
+    }
+    assert.deepEqual(await readdir(destination), []);
+});

@@ -4,6 +4,7 @@ import { copyDatabase } from '../../infra/database/copy.js';
 import { now } from '../../infra/ids.js';
 import { startProgress } from '../../infra/progress.js';
 import { copyBlobs, hashesInUse } from './blobs.js';
+import { requireInstallation } from './companies.js';
 import { requireEmptyFolder, withFolder } from './folder.js';
 
 /** Written last, so that a backup that was cut short is never taken for a whole one. */
@@ -11,6 +12,7 @@ export const MANIFEST = 'backup.json';
 
 /** A backup is laid out like a data folder, wherever the installation keeps its records and bytes. */
 export async function backUp(context, folder) {
+    await requireInstallation(context);
     requireEmptyFolder(folder, 'the backup folder');
     await mkdir(folder, { recursive: true, mode: 0o700 });
     const takenAt = now();

@@ -7,17 +7,17 @@ import { startProgress } from '../../infra/progress.js';
 import { startNewEpoch } from '../sync/pull.js';
 import { MANIFEST } from './backUp.js';
 import { copyBlobs, hashesInUse } from './blobs.js';
+import { holdsCompany } from './companies.js';
 import { withFolder } from './folder.js';
-
-async function requireNoCompany(db) {
-    if (await db.selectFrom('companies').select('id').executeTakeFirst()) {
-        throw new Error('the database at DATABASE_URL already holds a company');
-    }
-}
 
 // Bytes first: until the records follow, in one transaction, the installation is still empty.
 async function takeOver(context, source) {
-    await requireNoCompany(context.db);
+    if (await holdsCompany(context.db)) {
+        throw new Error('the database at DATABASE_URL already holds a company');
+    }
+    if (!(await holdsCompany(source.db))) {
+        throw new Error(`the ${SQLITE_FILE} to copy from holds no company`);
+    }
     const hashes = await hashesInUse(source);
     const faults = await copyBlobs(source.blobs, context.blobs, hashes);
     await copyDatabase(source.db, context.db, startProgress);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { isPostgres } from '../../infra/database/dialect.js';
 import { hashesInUse, rehashBlobs } from './blobs.js';
+import { requireInstallation } from './companies.js';
 
 async function databaseFaults(db) {
     if (isPostgres(db)) return [];
@@ -9,6 +10,7 @@ async function databaseFaults(db) {
 }
 
 export async function verify(context) {
+    await requireInstallation(context);
     const stored = [];
     for await (const { sha256 } of context.blobs.list()) stored.push(sha256);
     const hashes = await hashesInUse(context);
