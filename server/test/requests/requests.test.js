@@ -129,6 +129,18 @@ test("a disabled approver's step moves up the chain, then to an admin", async ()
     assert.equal((await decide(company.admin, halfway, 'approved')).json.status, 'approved');
 });
 
+test('a manager who is made an employee loses pending steps, and is given no new ones', async () => {
+    const company = await server.company();
+    const chain = await hireChain(company);
+    const earlier = await chain.ana.post('/requests', EXPENSE);
+
+    await company.admin.patch(`/users/${chain.manager.id}`, { role: 'employee' });
+    for (const { id } of [earlier, await chain.ana.post('/requests', EXPENSE)]) {
+        assert.deepEqual(approversOf(await chain.ana.get(`/requests/${id}`)), [chain.director.id]);
+        assert.equal((await decide(chain.manager, { id }, 'approved')).status, 404);
+    }
+});
+
 test("replacing a disabled approver keeps a later approver's step", async () => {
     const company = await server.company();
     const chain = await hireChain(company);

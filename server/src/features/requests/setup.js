@@ -2,7 +2,7 @@ import { allowCommentsOn } from '../comments/comments.js';
 import { keepFilesNamedIn } from '../files/sweep.js';
 import { syncRecords } from '../sync/records.js';
 import { announceRequest, findRequests, getRequest, maySeeAttachment } from './access.js';
-import { replaceDisabledApprovers } from './steps.js';
+import { replaceFormerApprovers } from './steps.js';
 
 export function setup(context) {
     const { hooks } = context;
@@ -16,6 +16,6 @@ export function setup(context) {
     keepFilesNamedIn(context, 'requestFiles', 'fileId');
     // Any change may free a step that nobody could take: a new admin, or a manager for the leaver.
     hooks.add('account:changed', (tx, { after }) =>
-        replaceDisabledApprovers(context, tx, after.companyId),
+        replaceFormerApprovers(context, tx, after.companyId),
     );
 }

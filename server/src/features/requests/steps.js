@@ -6,6 +6,8 @@ import { managersAbove } from '../people/hierarchy.js';
 import { queuePush } from '../push/queue.js';
 import { announceRequest, withStepsAndFiles } from './access.js';
 
+const mayApprove = ({ active, role }) => active && role !== 'employee';
+
 /**
  * Up to `count` pending steps for the active managers above `belowId`, or else one for an admin.
  * The requester is never asked, and those with an `earlier` step only if nobody else is left.
@@ -14,7 +16,7 @@ export async function chooseSteps(tx, { companyId, requesterId }, belowId, count
     const isOther = ({ id }) => id !== requesterId;
     const isFresh = (person) => isOther(person) && !earlier.some((s) => s.approverId === person.id);
 
-    const chain = (await managersAbove(tx, belowId)).filter(({ active }) => active);
+    const chain = (await managersAbove(tx, belowId)).filter(mayApprove);
     let approvers = chain.filter(isFresh).slice(0, count);
     if (!approvers.length) {
         const admins = await tx
@@ -70,32 +72,35 @@ async function withStepMoved(tx, request, steps, stuck) {
     return steps.map((step) => (step === stuck ? moved : step));
 }
 
-/** Moves the steps of disabled approvers up the chain. With nobody to take one, it waits. */
-export async function replaceDisabledApprovers(context, tx, companyId) {
+/** Moves disabled or demoted approvers' steps up the chain. With nobody to take one, it waits. */
+export async function replaceFormerApprovers(context, tx, companyId) {
     const pending = tx
         .selectFrom('requests')
         .selectAll()
         .where((eb) => eb.and({ companyId, status: 'pending' }));
+    const cannotApprove = (eb) => eb.or({ active: false, role: 'employee' });
     const stuckSteps = tx
         .selectFrom('requestSteps')
         .innerJoin('users', 'users.id', 'approverId')
         .select('approverId')
         .whereRef('requestId', '=', 'requests.id')
-        .where((eb) => eb.and({ decision: 'pending', active: false }));
+        .where('decision', '=', 'pending')
+        .where(cannotApprove);
     const query = pending.where((eb) => eb.exists(stuckSteps));
     const requests = await withStepsAndFiles(tx, await locked(tx, query).execute());
     if (!requests.length) return;
 
-    const leavers = await tx
+    const former = await tx
         .selectFrom('users')
         .select('id')
-        .where((eb) => eb.and({ companyId, active: false }))
+        .where('companyId', '=', companyId)
+        .where(cannotApprove)
         .execute();
-    const leaverIds = new Set(leavers.map(({ id }) => id));
+    const formerIds = new Set(former.map(({ id }) => id));
 
     for (const request of requests) {
         let { steps } = request;
-        const stuck = steps.filter((step) => isPending(step) && leaverIds.has(step.approverId));
+        const stuck = steps.filter((step) => isPending(step) && formerIds.has(step.approverId));
         for (const step of stuck) steps = await withStepMoved(tx, request, steps, step);
         if (steps !== request.steps) await saveSteps(context, tx, request, steps);
     }
