@@ -26,6 +26,7 @@ test('an admin issues, resets and disables an account', async ({ company, openAp
     await field(admin, 'Temporary password').fill('issued password');
     await button(admin, 'Create account').click();
     await expect(text(admin, 'Someone already has this username')).toBeVisible();
+    await expect(field(admin, 'Username')).toBeFocused();
     await field(admin, 'Username').fill('lan');
     await button(admin, 'Create account').dblclick();
 

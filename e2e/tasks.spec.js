@@ -59,6 +59,11 @@ test('a task is worked on offline, merges with the manager’s edit and shows in
     await button(worker, 'Start').dblclick();
     await field(worker, 'Add an item').fill('Aisle 1');
     await button(worker, 'Add item').click();
+    await expect(field(worker, 'Add an item')).toHaveValue('');
+    await field(worker, 'Add an item').fill('Aisle 2');
+    await field(worker, 'Add an item').press('Enter');
+    await expect(field(worker, 'Add an item')).toHaveValue('');
+    await expect(field(worker, 'Add an item')).toBeFocused();
     await worker.getByRole('checkbox', { name: 'Aisle 1' }).click();
     await field(worker, 'Write a comment').fill('One pallet is damaged');
     await button(worker, 'Send comment').dblclick();
@@ -82,4 +87,28 @@ test('a task is worked on offline, merges with the manager’s edit and shows in
         await expect(boss.getByRole('group', { name })).toBeVisible();
     }
     await expect(boss.getByRole('img', { name: /: 1 completed/ })).toBeVisible();
+});
+
+test('neither old filters nor a lost team hide a manager’s own tasks', async ({
+    company,
+    openApp,
+}) => {
+    const { admin } = company;
+    const { manager, ana } = await hireChain(company);
+    await admin.post('/tasks', { title: 'Plan the shifts', assigneeId: manager.id });
+    await admin.post('/tasks', { title: 'Order film', assigneeId: ana.id });
+    const page = await openApp(manager, { path: 'tasks' });
+
+    await tab(page, 'Team').click();
+    await choice(page, 'Done').click();
+    await choice(page, 'Overdue').click();
+    await tab(page, 'Home').click();
+    await button(page, 'Open tasks: 1').click();
+    await expect(button(page, /Plan the shifts/)).toBeVisible();
+
+    await tab(page, 'Team').click();
+    await expect(button(page, /Order film/)).toBeVisible();
+    await admin.patch(`/users/${manager.id}`, { role: 'employee' });
+    await expect(tab(page, 'Mine')).toHaveAttribute('aria-selected', 'true');
+    await expect(button(page, /Plan the shifts/)).toBeVisible();
 });

@@ -15,7 +15,10 @@ export function useSchemaForm({ schema, defaults, onSubmit }) {
             await onSubmit(values);
         } catch (error) {
             const ours = Object.entries(error.fields ?? {}).filter(([name]) => name in defaults);
-            for (const [name, message] of ours) form.setError(name, { message });
+            // The focus scrolls to the field, which may be a screen away from the button.
+            for (const [name, message] of ours) {
+                form.setError(name, { message }, { shouldFocus: true });
+            }
             if (!ours.length) form.setError('root', { message: error.message });
         }
     });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { TASK_EDIT, withQueuedEdits } from '../stores/work/tasks.js';
 import { useQueued, useRecord, useRecords } from './useRecords.js';
 import { useTeam } from './useTeam.js';
@@ -10,10 +10,13 @@ const SCOPES = [
     { value: 'team', label: 'Team', holds: (task, _me, team) => team.has(task.assigneeId) },
 ];
 
-/** The scopes that the signed-in person can choose from, as the options of `Tabs`. */
-export function useTaskScopes() {
+/** The signed-in person's choice of scope, as the props of `Tabs`. */
+export function useTaskScope() {
+    const [chosen, onChange] = useState('mine');
     const hasTeam = useTeam().size > 0;
-    return SCOPES.filter(({ value }) => value !== 'team' || hasTeam);
+    const isOffered = (scope) => scope !== 'team' || hasTeam;
+    const options = SCOPES.filter(({ value }) => isOffered(value));
+    return { options, value: isOffered(chosen) ? chosen : 'mine', onChange };
 }
 
 /** The tasks of a scope, with this device's unsent edits. */

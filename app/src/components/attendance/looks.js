@@ -17,7 +17,7 @@ export const OFFLINE_FLAG = {
 
 export const longDate = (date) => format(parseISO(date), 'EEEE, d MMMM');
 
-export const hoursText = (hours) => `${hours.toFixed(2)} h`;
+export const hoursText = (hours) => `${hours.toFixed(2)}\u00a0h`;
 
 /** Where a record's punch of this `name` was made. */
 export function placeOf(record, name) {

@@ -35,6 +35,8 @@ export const QuickEntry = ({ schema, name, label, action, onAdd, ...input }) => 
                 value={field.value}
                 onChangeText={field.onChange}
                 onSubmitEditing={add}
+                // The browser's TextInput does not know `submitBehavior`.
+                blurOnSubmit={false}
                 invalid={Boolean(error)}
                 after={
                     <RoundButton

@@ -11,7 +11,7 @@ import { IconTile } from '../ui/IconTile.js';
 import { Fill, Line } from '../ui/Line.js';
 import { amountText, datesText, REQUEST_STATUS_LOOKS, REQUEST_TYPE_LOOKS } from './looks.js';
 
-/** Who asks for what. A `brief` one cuts the reason short. */
+/** Who asks for what. A `brief` one cuts the name and the reason short. */
 export const RequestFacts = ({ request, brief }) => {
     const { label, ...tile } = REQUEST_TYPE_LOOKS[request.type];
     const requester = usePerson(request.requesterId);
@@ -22,7 +22,7 @@ export const RequestFacts = ({ request, brief }) => {
             <Line gap={12}>
                 <IconTile {...tile} />
                 <Fill>
-                    <Type variant="rowTitle" lines={1}>
+                    <Type variant="rowTitle" lines={brief ? 1 : undefined}>
                         {isOwn ? label : nameOf(requester)}
                     </Type>
                     <Type variant="detail" muted>

@@ -49,7 +49,7 @@ const Counts = ({ navigate }) => {
                 icon="check-circle"
                 tone="violet"
                 count={useTasks('mine').filter(isOpen).length}
-                onPress={() => navigate('Tasks')}
+                onPress={() => navigate('Tasks', { showMine: true })}
             />
             <CountTile
                 label="To approve"

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { datesBetween, shiftDate } from '../../../../domain/companyTime.js';
 import { TASK_STATUSES, taskReport } from '../../../../domain/tasks.js';
 import { Type } from '../../components/common/Type.js';
@@ -14,7 +14,7 @@ import { Row } from '../../components/ui/Row.js';
 import { Tabs } from '../../components/ui/Tabs.js';
 import { useCompanyClock } from '../../hooks/useCompany.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
-import { useTasks, useTaskScopes } from '../../hooks/useTasks.js';
+import { useTasks, useTaskScope } from '../../hooks/useTasks.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 
 const Report = ({ scope }) => {
@@ -55,16 +55,16 @@ const Report = ({ scope }) => {
 };
 
 export const TaskDashboardScreen = () => {
-    const [scope, setScope] = useState('mine');
+    const scope = useTaskScope();
     const { loading, failure, onReload } = useSyncStatus(useWorkspace().tasks);
 
     return (
         <Page title="Dashboard">
-            <Tabs options={useTaskScopes()} value={scope} onChange={setScope} />
+            <Tabs {...scope} />
             {loading || failure ? (
                 <NotLoaded failure={failure} onRetry={onReload} />
             ) : (
-                <Report scope={scope} />
+                <Report scope={scope.value} />
             )}
         </Page>
     );

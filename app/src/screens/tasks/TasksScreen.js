@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { shiftDate } from '../../../../domain/companyTime.js';
 import { isOpen, isOverdue, TASK_STATUSES } from '../../../../domain/tasks.js';
 import { TASK_STATUS_LOOKS } from '../../components/tasks/looks.js';
@@ -12,7 +12,7 @@ import { useCompanyClock } from '../../hooks/useCompany.js';
 import { useMe } from '../../hooks/usePeople.js';
 import { useRecords } from '../../hooks/useRecords.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
-import { useTasks, useTaskScopes } from '../../hooks/useTasks.js';
+import { useTasks, useTaskScope } from '../../hooks/useTasks.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 
 const BY_STATUS = [
@@ -42,8 +42,8 @@ const EMPTY_SCOPES = {
     team: 'Your team has no tasks',
 };
 
-export const TasksScreen = ({ navigation }) => {
-    const [scope, setScope] = useState('mine');
+export const TasksScreen = ({ navigation, route: { params } }) => {
+    const { options: scopes, value: scope, onChange: setScope } = useTaskScope();
     const [status, setStatus] = useState(null);
     const [due, setDue] = useState('any');
     const clock = useCompanyClock();
@@ -51,6 +51,15 @@ export const TasksScreen = ({ navigation }) => {
     const store = useWorkspace().tasks;
     const syncStatus = useSyncStatus(store);
     const hasAnyTask = useRecords(store).length > 0;
+
+    // Filters left from an earlier visit would hide the tasks that Home has counted.
+    useEffect(() => {
+        if (!params?.showMine) return;
+        setScope('mine');
+        setStatus(null);
+        setDue('any');
+        navigation.setParams({ showMine: undefined });
+    }, [params, navigation, setScope]);
 
     const shown = useMemo(() => {
         const { holds } = BY_DUE.find(({ value }) => value === due);
@@ -88,7 +97,7 @@ export const TasksScreen = ({ navigation }) => {
 
     return (
         <Page title="Tasks" actions={[dashboard]}>
-            <Tabs options={useTaskScopes()} value={scope} onChange={setScope} />
+            <Tabs options={scopes} value={scope} onChange={setScope} />
             <RecordList
                 cards
                 items={shown}
