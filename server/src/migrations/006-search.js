@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { isPostgres } from '../infra/database/dialect.js';
 
 /** Keys rise as items are added, so the order of keys is the order of age. */
-async function createIndex(db, { text }, table, prefixLengths) {
+async function createIndex(db, { text }, table) {
     const entries = db.schema
         .createTable(table)
         .addColumn('key', isPostgres(db) ? 'bigserial' : 'integer', (column) => column.primaryKey())
@@ -13,10 +13,10 @@ async function createIndex(db, { text }, table, prefixLengths) {
         return words.using('gin').column('words').execute();
     }
     await entries.execute();
-    // Without an index for its length, a prefix reads every match before giving the first.
+    // Each length of prefix that is indexed slows every write, so only the shortest are.
     await sql`create virtual table ${sql.id(`${table}Words`)} using fts5(
         words, content = '', contentless_delete = 1, detail = none,
-        prefix = ${sql.lit(prefixLengths)}, tokenize = "ascii tokenchars '_#'")`.execute(db);
+        prefix = '1 2 3', tokenize = "ascii tokenchars '_#'")`.execute(db);
 }
 
 export async function up(db, kit) {
@@ -49,6 +49,6 @@ export async function up(db, kit) {
         .addPrimaryKeyConstraint('passages_key', ['readingId', 'part'])
         .execute();
 
-    await createIndex(db, kit, 'searchIndexMessages', '1 2 3 4 5 6 7 8 9 10');
-    await createIndex(db, kit, 'searchIndexFiles', '1 2 3');
+    await createIndex(db, kit, 'searchIndexMessages');
+    await createIndex(db, kit, 'searchIndexFiles');
 }

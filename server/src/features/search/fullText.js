@@ -1,6 +1,7 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { isAmong, isPostgres } from '../../infra/database/dialect.js';
+import { findCompletions } from './completions.js';
 
 const MAX_BATCH = 1000;
 // Each write pays for this much merging: more than it will ever cause, so that merges keep up.
@@ -21,10 +22,12 @@ const SYNTAX = {
 };
 
 /** Every one of `prefixes`, a token from each list in `scopes`, and not every one of `unless`. */
-function expressionOf(db, { prefixes, scopes, unless }) {
+function expressionOf(db, { prefixes, scopes, unless }, completions) {
     const { exact, prefix, and, or, not } = isPostgres(db) ? SYNTAX.postgres : SYNTAX.sqlite;
-    const all = (tokens) => `(${tokens.map(prefix).join(and)})`;
     const anyOf = (tokens) => `(${tokens.map(exact).join(or)})`;
+    const startingWith = (start) =>
+        completions.has(start) ? anyOf(completions.get(start)) : prefix(start);
+    const all = (starts) => `(${starts.map(startingWith).join(and)})`;
     const wanted = `(${[all(prefixes), ...scopes.map(anyOf)].join(and)})`;
     return unless ? `${wanted} ${not} ${all(unless)}` : wanted;
 }
@@ -105,10 +108,12 @@ export function fullTextIndex(table) {
          */
         async find(db, match, { before = Number.MAX_SAFE_INTEGER, count, load, narrow }) {
             const found = [];
+            const starts = [...match.prefixes, ...(match.unless ?? [])];
+            const completions = await findCompletions(db, `${table}Tokens`, starts);
             let { scopes } = match;
             for (let size = count; ; size = Math.min(size * 4, MAX_BATCH)) {
                 if (scopes.some((tokens) => !tokens.length)) return found;
-                const expression = expressionOf(db, { ...match, scopes });
+                const expression = expressionOf(db, { ...match, scopes }, completions);
                 const batch = await candidates(db, expression, before, size);
                 const items = batch.length ? await load(batch.map(({ id }) => id)) : [];
                 const byId = new Map(items.map((item) => [item.id, item]));
