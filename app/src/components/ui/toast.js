@@ -40,10 +40,16 @@ const Note = ({ text1, isVisible, hide, props: { tone, action } }) => {
 };
 
 const LOOKS = { note: (props) => <Note {...props} /> };
+const AT_ONCE = { type: 'timing', duration: 0 };
 
-// Below the header, whose buttons it would otherwise cover.
+// It appears below the header. Sliding in, it would take taps meant for the header's buttons.
 export const ToastHost = () => (
-    <Toast type="note" config={LOOKS} topOffset={useSafeAreaInsets().top + 72} />
+    <Toast
+        type="note"
+        config={LOOKS}
+        topOffset={useSafeAreaInsets().top + 72}
+        animationConfig={AT_ONCE}
+    />
 );
 
 const styles = StyleSheet.create({
