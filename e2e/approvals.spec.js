@@ -1,5 +1,6 @@
 import { hireChain, plainPhoto } from '../server/test/support/work.js';
 import { button, expect, field, test, text } from './support/fixtures.js';
+import { goOffline, goOnline } from './support/network.js';
 import { choice, listenForPushes, pickDate } from './support/work.js';
 
 test('check 8: leave that step 1 approves and step 2 rejects is rejected, with a push', async ({
@@ -56,12 +57,12 @@ test('check 10: an expense of 0 shows its error and saves nothing; so does being
     await expect(field(page, 'Amount')).toHaveValue('0');
 
     await field(page, 'Amount').fill('12,5');
-    await page.context().setOffline(true);
+    await goOffline(page);
     await button(page, 'Submit request').click();
     await expect(text(page, "You're offline")).toBeVisible();
     await expect(field(page, 'Reason')).toHaveValue('Taxi');
     expect(await ana.list('/requests')).toEqual([]);
-    await page.context().setOffline(false);
+    await goOnline(page);
 
     await button(page, 'Attach a file').click();
     const chooser = page.waitForEvent('filechooser');

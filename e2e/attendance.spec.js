@@ -8,6 +8,7 @@ import {
     TWO_KM_AWAY,
 } from '../server/test/support/work.js';
 import { button, expect, field, tab, test, text } from './support/fixtures.js';
+import { goOffline, goOnline } from './support/network.js';
 
 const standingAt = ({ lat, lng }, permissions = ['geolocation', 'camera']) => ({
     geolocation: { latitude: lat, longitude: lng },
@@ -66,11 +67,11 @@ test('check 5: 2 km from every site, and offline, it is saved and the manager se
 
     const page = await openApp(ana, standingAt(TWO_KM_AWAY));
     await expect(button(page, 'Check-in')).toBeEnabled();
-    await page.context().setOffline(true);
+    await goOffline(page);
     await button(page, 'Check-in').click();
     await takeSelfie(page);
     await expect(text(page, '2.0 km from Head office · sending')).toBeVisible();
-    await page.context().setOffline(false);
+    await goOnline(page);
     await onlyRecordOf(ana, { state: 'checked_in', outsideSite: true });
 
     const boss = await openApp(manager, { path: 'attendance' });

@@ -1,15 +1,7 @@
 import sharp from 'sharp';
-import {
-    bubble,
-    chatRow,
-    cutOffServer,
-    makeGroup,
-    messageAction,
-    openChat,
-    say,
-    sheet,
-} from './support/chat.js';
+import { bubble, chatRow, makeGroup, messageAction, openChat, say, sheet } from './support/chat.js';
 import { button, expect, field, tab, test, text } from './support/fixtures.js';
+import { cutOffServer } from './support/network.js';
 
 async function photo(name, width, height) {
     const create = { width, height, channels: 3, background: 'teal' };

@@ -1,6 +1,7 @@
 import { sayMany } from '../server/test/support/chat.js';
 import { bubble, chatRow, makeDirect, makeGroup, openChat, say } from './support/chat.js';
 import { button, expect, field, tab, test, text } from './support/fixtures.js';
+import { goOffline, goOnline } from './support/network.js';
 
 const note = (number) => `Note ${number}.${' Lines differ in height.'.repeat(number % 5)}`;
 const numbered = (page, number) => bubble(page, `Note ${number}.`);
@@ -168,7 +169,7 @@ test('search: one box for chats, people and messages, one in a chat, and the cac
     await openChat(page, 'Lan Trần');
     await expect(bubble(page, 'tomorrow')).toBeVisible();
     await button(page, 'Back').click();
-    await page.context().setOffline(true);
+    await goOffline(page);
     await box.fill('HOP DONG');
     await expect(text(page, 'Only messages saved on this device were searched')).toBeVisible();
     await button(page, /^Lan Trần Bring the/).click();
@@ -198,12 +199,12 @@ test('reading: a few unread messages show at the end, and those not on the devic
     await expect(numbered(page, 82), 'as when a keyboard opens').toBeInViewport({ ratio: 1 });
     await button(page, 'Back').click();
 
-    await page.context().setOffline(true);
+    await goOffline(page);
     await openChat(page, 'Many');
     await expect(text(page, 'Could not load earlier messages')).toBeVisible();
     await expect(text(page, 'New messages'), 'the first unread is not here').toBeHidden();
     await expect(button(page, 'Jump to latest, 80 unread')).toBeVisible();
-    await page.context().setOffline(false);
+    await goOnline(page);
     await expect(text(page, 'Could not load earlier messages')).toBeHidden();
     await expect(button(page, 'Jump to latest, 80 unread')).toBeVisible();
 });

@@ -11,6 +11,7 @@ import {
     upload,
 } from './support/documents.js';
 import { button, expect, field, tab, test, text } from './support/fixtures.js';
+import { goOffline, goOnline } from './support/network.js';
 
 test('browse: folders, sorting, grid, selecting several, rename, move, copy and Undo', async ({
     company,
@@ -71,6 +72,7 @@ test('browse: folders, sorting, grid, selecting several, rename, move, copy and 
 
     await choose(page, 'Báo cáo 报告', 'Move to trash');
     await expectListed(page, ['Note 10.txt', 'Dock.png']);
+    await expect(page.getByRole('alert')).toContainText('moved to the trash');
     await button(page, 'Undo').click();
     await expectListed(page, ['Báo cáo 报告', 'Note 10.txt', 'Dock.png']);
 
@@ -134,9 +136,9 @@ test('D1: a name clash asks, and versions, activity and the trash keep everythin
 
     await test.step('one answer settles several clashes, and the trash is emptied', async () => {
         await ana.addFile('Rota.txt', 'May');
-        await page.context().setOffline(true);
+        await goOffline(page);
         await upload(page, [textFile('Plan.txt', 'fifth'), textFile('Rota.txt', 'June')]);
-        await page.context().setOffline(false);
+        await goOnline(page);
         await page.getByRole('switch', { name: 'The same for 1 other' }).click();
         await button(page, 'New version').click();
         await expect(item(page, 'Plan.txt')).toContainText('Version 5');
@@ -177,7 +179,7 @@ test('search finds names and contents by type and folder; offline, what is saved
     await button(page, 'Go to My files').click();
     await choose(page, 'Contracts', 'Keep offline');
     await expect(item(page, 'Contracts')).toContainText('Offline');
-    await page.context().setOffline(true);
+    await goOffline(page);
     await box.fill('carr');
     await expect(text(page, 'only the names saved on this device were searched')).toBeVisible();
     await item(page, 'Carrier.txt').click();

@@ -18,6 +18,7 @@ test('access: share, see who and why, be warned before a move, and revoke', asyn
     await button(owner, 'Add people').click();
     await item(owner, 'Ben Colleague', 'checkbox').click();
     await button(owner, 'Share with 1 person').click();
+    await expect(sheet(owner)).toHaveAccessibleName('Share “Tenders”');
     await expect(item(owner, 'Ben Colleague')).toContainText('Can view');
 
     await item(colleague, 'Tenders').click();
@@ -69,6 +70,7 @@ test('joined to chat: a group has its folder, and a sent document is offered to 
     await button(owner, 'Add a group').click();
     await item(owner, 'Warehouse').click();
     await button(owner, 'Share with this group').click();
+    await expect(sheet(owner)).toHaveAccessibleName('Share “Manuals”');
     await expect(item(owner, 'Members of Warehouse')).toContainText('Can view');
     await button(owner, 'Close').click();
     await choose(owner, 'Rules.txt', 'Send to a chat');

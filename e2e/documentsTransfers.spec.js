@@ -14,6 +14,7 @@ import {
     upload,
 } from './support/documents.js';
 import { button, expect, field, test, text } from './support/fixtures.js';
+import { goOffline, goOnline } from './support/network.js';
 
 async function drop(page, target, name) {
     const dataTransfer = await page.evaluateHandle((fileName) => {
@@ -44,7 +45,7 @@ test('transfers: too large, offline, cancel, retry, drop, save and zip', async (
     await upload(page, huge);
     await expect(page.getByRole('alert')).toContainText(/Huge\.bin.*50 MB/);
 
-    await page.context().setOffline(true);
+    await goOffline(page);
     await upload(page, [textFile('Báo cáo 报告.txt', 'wanted'), textFile('Slip.txt', 'unwanted')]);
     await expect(text(page, 'Waiting for a connection')).toHaveCount(2);
     await button(page, 'Cancel upload of Slip.txt').click();
@@ -52,7 +53,7 @@ test('transfers: too large, offline, cancel, retry, drop, save and zip', async (
 
     const error = { code: 'QUOTA_EXCEEDED', message: 'The storage is full' };
     await page.route('**/files', (route) => route.fulfill({ status: 413, json: { error } }));
-    await page.context().setOffline(false);
+    await goOnline(page);
     await expect(text(page, 'The storage is full')).toBeVisible();
     await page.unrouteAll();
     await page.reload();

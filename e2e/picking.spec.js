@@ -1,7 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import sharp from 'sharp';
-import { cutOffServer, makeDirect } from './support/chat.js';
+import { makeDirect } from './support/chat.js';
 import { button, expect, test, text } from './support/fixtures.js';
+import { cutOffServer } from './support/network.js';
 import { picture } from './support/samples.js';
 
 async function choose(page, [opener, source], files) {

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { button, expect, field, test, text } from './support/fixtures.js';
+import { goOffline, goOnline } from './support/network.js';
 import { clausesPdf, picture, wordFile } from './support/samples.js';
 
 const pagesOf = (page) => page.frameLocator('iframe[title="PDF pages"]');
@@ -97,11 +98,11 @@ test('pictures, text, CSV and Office files are shown, and again offline', async 
     await visit(page, `files/${letter.id}`);
     expect((await downloadBy(page, 'Open in another app')).name).toBe('Letter.docx');
 
-    await page.context().setOffline(true);
+    await goOffline(page);
     await openEach();
     await visit(page, `files/${unopened.id}`);
     await expect(text(page, 'Not on this device yet')).toBeVisible();
-    await page.context().setOffline(false);
+    await goOnline(page);
     await expect(text(page, 'not yet', { exact: true })).toBeVisible();
 });
 

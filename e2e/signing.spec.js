@@ -1,6 +1,7 @@
 import { pdfOf, signAs, startSigning } from '../server/test/support/signing.js';
 import { choose, item, openDocuments } from './support/documents.js';
 import { button, expect, field, test, text } from './support/fixtures.js';
+import { goOffline, goOnline } from './support/network.js';
 
 async function scrawl(page) {
     const pad = await page.getByRole('img', { name: 'Signature pad' }).boundingBox();
@@ -29,6 +30,8 @@ test('check 9: the second of three signers waits for the first, and then signs',
     await owner.addFile('Lease.pdf', await pdfOf({ words: 'Lease of dock 2' }));
     const olga = await openDocuments(openApp, owner);
     await choose(olga, 'Lease.pdf', 'Request signatures');
+    await expect(text(olga, 'Signers, in order')).toBeVisible();
+    await expect(text(olga, 'Lease.pdf')).toBeVisible();
     await button(olga, 'Send for signing').click();
     await expect(text(olga, 'Add at least one signer')).toBeVisible();
     for (const name of ['Ben Second', 'Ana First', 'Cy Third']) {
@@ -94,9 +97,9 @@ test('a saved signature signs from Home, offline says so, and a decline gives it
     await button(page, /To sign/).click();
     await item(page, 'Handbook.pdf').click();
     await expect(button(page, 'Sign')).toBeEnabled();
-    await page.context().setOffline(true);
+    await goOffline(page);
     await expect(text(page, "You're offline")).toBeVisible();
-    await page.context().setOffline(false);
+    await goOnline(page);
     await button(page, 'Sign').click();
     await field(page, 'Your password').fill(signer.credentials.password);
     await button(page, 'Confirm and sign').click();

@@ -1,6 +1,7 @@
 import { shiftDate, wallClock } from '../domain/companyTime.js';
 import { hireChain } from '../server/test/support/work.js';
 import { button, expect, field, tab, test, text } from './support/fixtures.js';
+import { goOffline, goOnline } from './support/network.js';
 import { choice, listenForPushes, pickDate } from './support/work.js';
 
 test('check 2 and check 3: from the empty state, a manager gives a task for tomorrow', async ({
@@ -55,7 +56,7 @@ test('a task is worked on offline, merges with the manager’s edit and shows in
     await choice(worker, 'Any date').click();
     await button(worker, /Count the stock/).click();
 
-    await worker.context().setOffline(true);
+    await goOffline(worker);
     await button(worker, 'Start').dblclick();
     await field(worker, 'Add an item').fill('Aisle 1');
     await button(worker, 'Add item').click();
@@ -72,7 +73,7 @@ test('a task is worked on offline, merges with the manager’s edit and shows in
     await button(boss, 'Edit task').click();
     await field(boss, 'Title').fill('Count all the stock');
     await button(boss, 'Save').click();
-    await worker.context().setOffline(false);
+    await goOnline(worker);
 
     for (const page of [boss, worker]) {
         await expect(text(page, 'Count all the stock')).toBeVisible();

@@ -54,24 +54,3 @@ export const makeGroup = (admin, title, members, rules) =>
     api.createGroup(admin, members, { title, ...rules }).then(withPath);
 
 export const makeDirect = (person, colleague) => api.openDirect(person, colleague).then(withPath);
-
-/**
- * From the next page load, the app itself still loads, as it does on a phone, but reaches no
- * server. The returned function ends that.
- */
-export async function cutOffServer(context) {
-    let isCut = true;
-    await context.route(
-        ({ pathname }) => !pathname.startsWith('/app/'),
-        (route) => (isCut ? route.abort() : route.continue()),
-    );
-    await context.routeWebSocket(/socket\.io/, (socket) =>
-        isCut ? socket.close() : socket.connectToServer(),
-    );
-    return async () => {
-        isCut = false;
-        // The app tries again at once when it hears that the network is back.
-        await context.setOffline(true);
-        await context.setOffline(false);
-    };
-}
