@@ -35,7 +35,7 @@ const LOST = {
     text: 'It was removed, or is no longer shared with you.',
 };
 
-const isEmpty = ({ items, loading, failure }) => !items.length && !loading && !failure;
+const mayBeEmpty = ({ items, failure }) => !items.length && !failure;
 
 const MoreToCome = ({ failure }) =>
     failure ? (
@@ -83,7 +83,7 @@ export const DocumentBrowser = ({ location, onGo, onBack: onLeave, isTab }) => {
     useBackButton(onBack);
 
     // An empty list has a button of its own, which this one would cover on a small phone.
-    const showsAdd = adding.main && !selection.chosen && !isSearching && !isEmpty(list);
+    const showsAdd = adding.main && !selection.chosen && !isSearching && !mayBeEmpty(list);
 
     const menu = {
         icon: 'dots-horizontal',

@@ -30,7 +30,7 @@ const PostForm = ({ post: { title, body, imageId } = BLANK, action, onSubmit }) 
             <Labelled label="Image (optional)" error={fieldState.error?.message}>
                 {image.value ? (
                     <>
-                        <PostImage fileId={image.value} whole />
+                        <PostImage fileId={image.value} />
                         <ActionButton
                             kind="outline"
                             title="Remove image"
