@@ -7,6 +7,8 @@ import { Type } from '../common/Type.js';
 
 function show(tone, text, action) {
     const visibilityTime = action || tone === 'error' ? 6000 : 2500;
+    // Otherwise the last toast's timer runs until the next render, and may hide this one unseen.
+    Toast.hide();
     Toast.show({ type: 'note', text1: text, props: { tone, action }, visibilityTime });
 }
 
