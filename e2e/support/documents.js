@@ -16,7 +16,11 @@ export async function openDocuments(openApp, person, options) {
 }
 
 export async function choose(page, name, action) {
-    await button(page, `Actions for ${name}`).click();
+    const menu = button(page, `Actions for ${name}`);
+    await menu.waitFor();
+    // An upload's row can outlast its file's arrival, and the list moves up when it goes.
+    await expect(page.getByRole('progressbar', { name: /^Upload of/ })).toHaveCount(0);
+    await menu.click();
     await button(sheet(page), action).click();
 }
 
