@@ -52,6 +52,11 @@ const MISSING_ON_HERMES = [
         .map((property) => lacking({ object: 'Intl', property })),
 ];
 
+const WHOLE_DATE_FNS = {
+    selector: 'ImportDeclaration[source.value="date-fns"]',
+    message: 'Import date-fns/NAME: Node and Metro load all 300 files behind the index.',
+};
+
 // Found by their place or called by name, so that no import shows their use.
 const FOUND_AT_RUN_TIME = [
     '*.config.js',
@@ -74,6 +79,7 @@ module.exports = {
     settings: { react: { version: '19.2' }, 'import/ignore': ['node_modules'] },
     rules: {
         eqeqeq: ['error', 'always', { null: 'ignore' }],
+        'no-restricted-syntax': ['error', WHOLE_DATE_FNS],
         'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
         'no-var': 'error',
         'prefer-const': 'error',

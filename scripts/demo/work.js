@@ -1,4 +1,10 @@
-import { addDays, addMinutes, endOfDay, format, isWeekend, nextMonday, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { endOfDay } from 'date-fns/endOfDay';
+import { format } from 'date-fns/format';
+import { isWeekend } from 'date-fns/isWeekend';
+import { nextMonday } from 'date-fns/nextMonday';
+import { startOfDay } from 'date-fns/startOfDay';
 import sharp from 'sharp';
 import { queued } from '../../server/test/support/person.js';
 

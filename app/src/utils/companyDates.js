@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { dayName } from './dates.js';
 
 // These take the `clock` of `useCompanyClock`, so they agree with it whatever the device's zone.

@@ -1,4 +1,7 @@
-import { differenceInCalendarDays, format, isSameYear, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 
 // Each takes an ISO instant or a plain yyyy-mm-dd date, and shows it in the device's time zone.
 

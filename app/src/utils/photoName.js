@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 /** For a photo that has no name. `at` is its place, from 0, among several picked at once. */
 export const photoName = ({ extension = 'jpg', at = 0 } = {}) =>

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { TZDate } from '@date-fns/tz';
-import { addHours, format } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { format } from 'date-fns/format';
 import { RING_MS } from '../../../domain/calls.js';
 import { queuePush } from '../../src/features/push/queue.js';
 import { inTransaction } from '../../src/infra/database/transaction.js';

@@ -1,4 +1,6 @@
-import { addMonths, format, parseISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { dayState, totalHours } from '../../../../domain/attendance.js';
 import { useAttendanceMonth } from '../../hooks/useAttendance.js';

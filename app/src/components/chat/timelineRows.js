@@ -1,4 +1,6 @@
-import { differenceInMinutes, isSameDay, parseISO } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
+import { parseISO } from 'date-fns/parseISO';
 
 const RUN_MINUTES = 5;
 const ENOUGH_TO_SCROLL = 20;

@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 import { colors, radius, textStyles, TOUCH_SIZE } from '../../theme/index.js';
 

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';

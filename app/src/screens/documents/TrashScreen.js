@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import { TRASH_DAYS } from '../../../../domain/documents.js';
 import { Type } from '../../components/common/Type.js';
 import { ItemIcon } from '../../components/documents/ItemIcon.js';

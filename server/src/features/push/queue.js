@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { DEFAULT_SETTINGS, isQuiet, wantsPush } from '../../../../domain/notifications.js';
 import { isAmong } from '../../infra/database/dialect.js';
 import { afterCommit } from '../../infra/database/transaction.js';

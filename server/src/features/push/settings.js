@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { isValid } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
 import { invalid } from '../../../../domain/errors.js';
 import { DEFAULT_SETTINGS, withChange } from '../../../../domain/notifications.js';
 import { locked } from '../../infra/database/dialect.js';
