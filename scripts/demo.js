@@ -1,10 +1,9 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
-import { buildBrowserApp, installPackages } from './support/prepare.js';
+import { installAndBuild } from './support/prepare.js';
 import { ROOT, step } from './support/programs.js';
 
-installPackages();
-buildBrowserApp();
+await installAndBuild();
 
 const { CAST, DEMO_CODE, seedDemo } = await import('./demo/company.js');
 const { serve } = await import('./support/serve.js');

@@ -1,8 +1,7 @@
-import { buildBrowserApp, installPackages } from './support/prepare.js';
+import { installAndBuild } from './support/prepare.js';
 import { step } from './support/programs.js';
 
-installPackages();
-buildBrowserApp();
+await installAndBuild();
 
 // These need the packages, so they cannot be imported at the top.
 const { createFirstCompany } = await import('./support/firstCompany.js');

@@ -3,10 +3,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { condaBin, withOnPath } from './support/condaTools.js';
 import { runNodeTests } from './support/nodeTests.js';
-import { installPackages } from './support/prepare.js';
+import { installAndBuild } from './support/prepare.js';
 import { ROOT, run, step } from './support/programs.js';
 
-installPackages();
+await installAndBuild();
 
 step('Both kinds of install');
 runNodeTests(['server/test-release']);

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { condaBin, withOnPath } from './support/condaTools.js';
 import { runNodeTests } from './support/nodeTests.js';
-import { installPackages } from './support/prepare.js';
+import { installAndBuild } from './support/prepare.js';
 import { findProgram, run, step } from './support/programs.js';
 import { installSystemPackages } from './support/systemPackages.js';
 
@@ -11,7 +11,7 @@ installSystemPackages({
     'poppler-utils': () => findProgram('pdfsig'),
 });
 if (!findProgram('weed')) process.env.PATH = withOnPath(condaBin('seaweedfs'));
-installPackages();
+await installAndBuild();
 
 const { startServices } = await import('../server/test/support/services.js');
 const { scratchInstallation } = await import('../server/test/support/installation.js');

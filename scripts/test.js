@@ -1,16 +1,19 @@
 import path from 'node:path';
 import { runNodeTests } from './support/nodeTests.js';
-import { buildBrowserApp, installPackages } from './support/prepare.js';
+import { installAndBuild } from './support/prepare.js';
 import { ROOT, run, step } from './support/programs.js';
-import { BROWSER_TEST_NEEDS, installSystemPackages } from './support/systemPackages.js';
+import {
+    BROWSER_TEST_NEEDS,
+    installSystemPackages,
+    requireInstallable,
+} from './support/systemPackages.js';
 
-installSystemPackages(BROWSER_TEST_NEEDS);
-installPackages();
-
-step('Lint');
-run('npm', ['run', '--silent', 'lint']);
-
-buildBrowserApp();
+requireInstallable(BROWSER_TEST_NEEDS);
+await installAndBuild(() => {
+    installSystemPackages(BROWSER_TEST_NEEDS);
+    step('Lint');
+    run('npm', ['run', '--silent', 'lint']);
+});
 
 step("Rules, the server, and the app's stores against the server");
 runNodeTests(['domain', 'server/test', 'app/test/client']);
