@@ -16,6 +16,8 @@ export default defineConfig({
             args: [
                 '--use-fake-device-for-media-stream',
                 '--allow-loopback-in-peer-connection',
+                // Otherwise a call has a candidate for each of the machine's addresses.
+                '--webrtc-ip-handling-policy=default_public_interface_only',
                 '--autoplay-policy=no-user-gesture-required',
             ],
         },

@@ -1,5 +1,6 @@
-import { test as base, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { startTestServer } from '../../server/test/support/server.js';
+import { test as base } from './leanChromium.js';
 
 // Chromium logs these itself for each refused or offline request, which tests cause on purpose.
 const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
