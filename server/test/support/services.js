@@ -151,8 +151,12 @@ async function startS3() {
     // It makes buckets some seconds before it can store bytes in them.
     async function probe() {
         const { settings, remove } = await scratchInstallation({ TEST_S3_ENDPOINT: url });
-        const blobs = await openBlobStore(settings);
-        await blobs.put(Buffer.from('ready')).finally(() => Promise.all([blobs.close(), remove()]));
+        try {
+            const blobs = await openBlobStore(settings);
+            await blobs.put(Buffer.from('ready')).finally(() => blobs.close());
+        } finally {
+            await remove();
+        }
     }
     return supervise({ url, folder, program: need('weed'), args, signal: 'SIGKILL', probe });
 }
