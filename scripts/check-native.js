@@ -2,7 +2,7 @@
 // release bundles compiled to Hermes bytecode.
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { existsSync, mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -79,10 +79,9 @@ async function checkBundle(platform, linked) {
     assert.deepEqual(unlinked, [], 'These have native code, but are not in app/package.json');
 
     const hermesc = installed('hermes-compiler/hermesc', HERMESC[process.platform]);
-    await outputOf(hermesc, ['-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle]);
-    console.log(
-        `${platform}: ${(statSync(`${bundle}.hbc`).size / 2 ** 20).toFixed(1)} MB of bytecode`,
-    );
+    // Hermes refuses code before it optimises, which takes four times as long as the rest.
+    await outputOf(hermesc, ['-emit-binary', '-O0', '-w', '-out', `${bundle}.hbc`, bundle]);
+    console.log(`${platform}: ${sources.length} modules compiled to bytecode`);
 }
 
 const linked = await checkAutolinking();
