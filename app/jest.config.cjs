@@ -21,7 +21,5 @@ const project = (platform, tests) => ({
 
 module.exports = {
     projects: [project('ios', '**'), project('android', 'bothPlatforms')],
-    // By default Jest leaves a core idle, which on a small machine is half of them.
-    maxWorkers: '100%',
     testTimeout: 300_000,
 };

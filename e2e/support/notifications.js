@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 
-/** The system notifications of a page's browser, which needs the 'notifications' permission. */
+/**
+ * The system notifications of a page's browser, which needs the 'notifications' permission.
+ * They are read under the worker's lock, or reading could lose the one that it is showing.
+ */
 export async function watchNotifications(page) {
     const context = page.context();
     const findWorker = () =>
@@ -8,7 +11,9 @@ export async function watchNotifications(page) {
 
     const list = async () =>
         (await findWorker()?.evaluate(async () => {
-            const shown = await self.registration.getNotifications();
+            const shown = await navigator.locks.request('notifications', () =>
+                self.registration.getNotifications(),
+            );
             return shown.map(({ title, body, tag }) => ({ title, body, tag }));
         })) ?? [];
 
@@ -19,7 +24,9 @@ export async function watchNotifications(page) {
             // A browser lets only a real tap keep the worker alive, or focus or open a window.
             self.clients.openWindow = async (url) => url;
             self.WindowClient.prototype.focus = async () => null;
-            const shown = await self.registration.getNotifications();
+            const shown = await navigator.locks.request('notifications', () =>
+                self.registration.getNotifications(),
+            );
             const notification = shown.find((candidate) => candidate.title === wanted);
             const event = new self.NotificationEvent('notificationclick', { notification });
             return new Promise((waitUntil) =>

@@ -34,13 +34,11 @@ async function open(notification) {
     return tab.focus();
 }
 
-let lastOrder = Promise.resolve();
-
 self.addEventListener('install', () => self.skipWaiting());
 self.addEventListener('message', (event) => {
     const { data, source } = event;
     const obey = () => (data.show ? show(data.show, source) : dismiss(data.dismiss));
-    lastOrder = lastOrder.then(obey).catch(console.warn);
-    event.waitUntil(lastOrder);
+    // One at a time: Chromium forgets a notification if the list is read while it is being shown.
+    event.waitUntil(navigator.locks.request('notifications', obey).catch(console.warn));
 });
 self.addEventListener('notificationclick', (event) => event.waitUntil(open(event.notification)));
