@@ -24,7 +24,8 @@ process.on('exit', () => rmSync(output, { recursive: true, force: true }));
 const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));
 const outputOf = async (program, args) =>
     (await promisify(execFile)(program, args, { cwd })).stdout;
-const ask = (...args) => outputOf(process.execPath, [CLI, ...args]);
+// Room for Babel's garbage, which saves an eighth of Metro's time.
+const ask = (...args) => outputOf(process.execPath, ['--max-semi-space-size=128', CLI, ...args]);
 const hasNativeCode = (name) => existsSync(installed(name, 'android/src'));
 
 async function checkAutolinking() {

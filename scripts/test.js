@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { runNodeTests } from './support/nodeTests.js';
 import { installAndBuild } from './support/prepare.js';
-import { ROOT, run, step } from './support/programs.js';
+import { ROOT, run, runBeside, step } from './support/programs.js';
 import {
     BROWSER_TEST_NEEDS,
     installSystemPackages,
@@ -15,11 +15,10 @@ await installAndBuild(() => {
     run('npm', ['run', '--silent', 'lint']);
 });
 
-step("Rules, the server, and the app's stores against the server");
-runNodeTests(['domain', 'server/test', 'app/test/client']);
-
-step('Native adapters and screens');
-run('npx', ['jest'], { cwd: path.join(ROOT, 'app') });
+// Side by side, because Jest leaves a core idle, which on a small machine is half of them.
+step("Rules, the server, the app's stores, and native adapters and screens");
+const nodeTests = () => runNodeTests(['domain', 'server/test', 'app/test/client']);
+await runBeside(nodeTests, 'npx', ['jest'], { cwd: path.join(ROOT, 'app') });
 
 step('The whole product in Chromium');
 run('npx', ['playwright', 'test']);

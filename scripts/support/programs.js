@@ -27,8 +27,8 @@ export function run(program, args, where) {
 }
 
 /** As `run`, while this script does `work`. */
-export async function runBeside(work, program, args) {
-    const child = spawn(program, args, shown(program));
+export async function runBeside(work, program, args, where) {
+    const child = spawn(program, args, shown(program, where));
     process.once('exit', () => child.kill());
     work();
     const [status] = await once(child, 'exit');
