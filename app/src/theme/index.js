@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { colors, tones } from './colors.js';
 
 export { colors, identityColor, tones, washOf } from './colors.js';
@@ -44,11 +44,11 @@ export const shadows = {
 };
 
 export const paperTheme = {
-    ...MD3LightTheme,
+    ...DefaultTheme,
     roundness: 14,
     fonts: configureFonts({ config: fontFamily ? { fontFamily } : {} }),
     colors: {
-        ...MD3LightTheme.colors,
+        ...DefaultTheme.colors,
         primary: colors.primary,
         primaryContainer: colors.primaryPale,
         background: colors.page,
