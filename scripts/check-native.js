@@ -80,8 +80,7 @@ async function checkBundle(platform, linked) {
     assert.deepEqual(unlinked, [], 'These have native code, but are not in app/package.json');
 
     const hermesc = installed('hermes-compiler/hermesc', HERMESC[process.platform]);
-    // Hermes refuses code before it optimises, which takes four times as long as the rest.
-    await outputOf(hermesc, ['-emit-binary', '-O0', '-w', '-out', `${bundle}.hbc`, bundle]);
+    await outputOf(hermesc, ['-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle]);
     console.log(`${platform}: ${sources.length} modules compiled to bytecode`);
 }
 
